@@ -1,0 +1,2 @@
+module.exports = async () =>
+  (await globalThis.importOutsideJest('@sqlite.org/sqlite-wasm')).default();

@@ -1,0 +1,90 @@
+// Mends a forgotten PIN or a missing secret.
+import { groupBy } from '../groupBy';
+import type { Edit } from '../home/edit';
+import { readSetting, writeSetting, type Setting } from '../home/settings';
+import type { HomeStore } from '../home/store';
+import { ok, type Outcome, type WriteProblem } from '../outcome';
+import { codeCipher } from './codes';
+import { gateSetting, type GatePass } from './gate';
+import {
+  adoptSecret,
+  homeSecret,
+  secretIdSetting,
+  setSecretsAside,
+  type SecretProblem,
+} from './keyring';
+import { newSecret, type Secret } from './secret';
+import { wordsOf } from './words';
+
+/** The secret whose words the person has written down and typed back. */
+export const confirmedSecretSetting: Setting<string | null> = {
+  id: 'confirmedSecretId',
+  scope: 'home',
+  fallback: null,
+};
+
+export function areWordsConfirmed(store: HomeStore): boolean {
+  const secretId = store.setting(secretIdSetting);
+  return secretId !== null && store.setting(confirmedSecretSetting) === secretId;
+}
+
+export async function recoveryWords(
+  store: HomeStore,
+  _pass: GatePass,
+): Promise<Outcome<string[], SecretProblem>> {
+  const secret = await homeSecret(store);
+  return secret.ok ? ok(wordsOf(secret.value)) : secret;
+}
+
+/** The secrets whose words are of use here: the home's own, and those of codes set aside. */
+export async function wantedSecretIds(store: HomeStore): Promise<string[]> {
+  const ids = (await store.readCodes()).map((code) => code.secretId);
+  return [...new Set([store.setting(secretIdSetting) ?? [], ids].flat())];
+}
+
+function forgetPin(edit: Edit): void {
+  if (readSetting(edit.home, gateSetting)?.kind === 'pin') writeSetting(edit, gateSetting, null);
+}
+
+/** With the home's own words: puts the secret back and, if asked, lets a new PIN be chosen. */
+export function recoverSecret(
+  store: HomeStore,
+  secret: Secret,
+  { resetPin }: { resetPin: boolean },
+): Promise<Outcome<void, WriteProblem>> {
+  return store.change((edit) => {
+    if (resetPin) forgetPin(edit);
+    writeSetting(edit, confirmedSecretSetting, secret.id);
+    return adoptSecret(store, edit, secret);
+  });
+}
+
+/** With earlier words: seals their codes again under the home's secret. A newer code wins. */
+export async function recoverOldCodes(
+  store: HomeStore,
+  oldSecret: Secret,
+): Promise<Outcome<void, SecretProblem>> {
+  const secret = await homeSecret(store);
+  if (!secret.ok) return secret;
+  const [oldCipher, cipher] = await Promise.all([codeCipher(oldSecret), codeCipher(secret.value)]);
+  return store.change(async (edit) => {
+    for (const [itemId, codes] of groupBy(await store.readCodes(), (code) => code.itemId)) {
+      const old = codes.find((code) => code.secretId === oldSecret.id);
+      const code = old && (await oldCipher.open(old));
+      if (!code) continue;
+      edit.clearCodes(itemId);
+      edit.putCode(await cipher.seal(itemId, code));
+      for (const other of codes) if (other !== old) edit.putCode(other);
+    }
+    return ok();
+  });
+}
+
+/** "I don't have the words": starts a new secret, and sets the old codes aside for the old words. */
+export function startNewSecret(store: HomeStore): Promise<Outcome<void, WriteProblem>> {
+  return store.change(async (edit) => {
+    forgetPin(edit);
+    setSecretsAside(edit);
+    return adoptSecret(store, edit, await newSecret());
+  });
+}
