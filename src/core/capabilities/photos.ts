@@ -25,6 +25,8 @@ export type PickProblem = 'cancelled' | 'cameraDenied' | 'noCamera' | 'noSpace' 
 export type Photos = {
   /** A browser cannot enforce `limit`, so more may come back. */
   pick(source: PhotoSource, limit: number): Promise<Outcome<PickedPhoto[], PickProblem>>;
+  /** A picture that came inside another file. */
+  fromBytes(bytes: Bytes): Promise<PickedPhoto>;
   /** Reports pictures dropped on the app or pasted into it. Returns a function that stops. */
   onDropped: ((listener: (photos: PickedPhoto[]) => void) => () => void) | null;
 };

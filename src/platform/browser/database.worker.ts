@@ -1,6 +1,7 @@
 import initSqlite, { type Database as Sqlite, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import type { SqlValue, Statement } from '../../core/capabilities/database';
+import { fileAt } from './folders';
 
 const handoverTries = 50;
 const handoverPause = 100;
@@ -26,7 +27,24 @@ Object.assign(globalThis, {
 });
 const sqlite = initSqlite();
 
+/**
+ * Before each opening SQLite tries out the browser on a new file, which a full disk refuses, and
+ * the home could then not even be read. This hands it the same file every time instead.
+ */
+function reuseTrialFile(path: string): void {
+  const folders = FileSystemDirectoryHandle.prototype;
+  const { getFileHandle, removeEntry } = folders;
+  const isTrial = (name: string): boolean => name.startsWith('.opfs-sahpool-sync-check-');
+  folders.getFileHandle = function (name, options) {
+    return isTrial(name) ? fileAt(path, true) : getFileHandle.call(this, name, options);
+  };
+  folders.removeEntry = async function (name, options) {
+    if (!isTrial(name)) await removeEntry.call(this, name, options);
+  };
+}
+
 async function openPool(storeName: string): Promise<SAHPoolUtil> {
+  reuseTrialFile(`${storeName}/.trial`);
   const options = {
     directory: `${storeName}/database`,
     // Without this, a pool that fails to open is deleted with the database inside it.

@@ -3,7 +3,7 @@ import { ok, refuse } from '../../core/outcome';
 import { pickFiles } from './filePicker';
 
 const accepted = {
-  list: '.csv,.tsv,.txt,.xlsx,text/csv,text/plain',
+  list: '.csv,.tsv,.txt,.xlsx,.xls,.ods,.zip,text/csv,text/plain',
   scan: '.json,application/json',
   backup: '.zip,application/zip',
 };

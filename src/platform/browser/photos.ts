@@ -8,7 +8,7 @@ const call = lazyWorker<PhotosWorker>(
   () => new Worker(new URL('./photos.worker.ts', import.meta.url), { type: 'module' }),
 );
 
-export function photoFromFile(file: Blob): PickedPhoto {
+function photoFromFile(file: Blob): PickedPhoto {
   return {
     byteSize: file.size,
     measure: () => call((worker) => worker.measure(file)),
@@ -26,6 +26,8 @@ export const photos: Photos = {
     );
     return picked.length > 0 ? ok(picked.map(photoFromFile)) : refuse('cancelled');
   },
+
+  fromBytes: async (bytes) => photoFromFile(new Blob([bytes])),
 
   onDropped(listener) {
     const listening = new AbortController();

@@ -1,8 +1,27 @@
 import { expose } from 'comlink';
-import { imageDimensionsFromData } from 'image-dimensions';
+import { imageDimensionsFromData, type ImageType } from 'image-dimensions';
 import type { Jpeg, Size } from '../../core/capabilities/photos';
 
 const quality = 0.82;
+
+async function identify(file: Blob): Promise<(Size & { type: ImageType }) | null> {
+  try {
+    return imageDimensionsFromData(new Uint8Array(await file.arrayBuffer())) ?? null;
+  } catch {
+    return null;
+  }
+}
+
+async function decode(file: Blob): Promise<ImageBitmap | null> {
+  try {
+    return await createImageBitmap(file);
+  } catch {
+    // Only Safari decodes HEIC by itself.
+    if ((await identify(file))?.type !== 'heic') return null;
+    const { decodeHeic } = await import('./heic');
+    return decodeHeic(new Uint8Array(await file.arrayBuffer()));
+  }
+}
 
 function shrink(source: ImageBitmap | OffscreenCanvas, { width, height }: Size): OffscreenCanvas {
   const canvas = new OffscreenCanvas(width, height);
@@ -29,11 +48,9 @@ async function toJpeg(canvas: OffscreenCanvas): Promise<Jpeg> {
 }
 
 const api = {
-  async measure(file: Blob): Promise<Size | null> {
-    return imageDimensionsFromData(new Uint8Array(await file.arrayBuffer())) ?? null;
-  },
+  measure: (file: Blob): Promise<Size | null> => identify(file),
   async encode(file: Blob, longSides: readonly number[]): Promise<Jpeg[] | null> {
-    const picture = await createImageBitmap(file).catch(() => null);
+    const picture = await decode(file);
     if (!picture) return null;
     // Each size is drawn from the one before it, which is far quicker than from the original.
     let source: ImageBitmap | OffscreenCanvas = picture;

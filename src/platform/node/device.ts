@@ -4,6 +4,7 @@ import { refuse } from '../../core/outcome';
 import { systemClock } from '../../core/systemClock';
 import { openMemoryDatabase } from './database';
 import { nodeFiles } from './files';
+import { photoFromBytes } from './photos';
 import { nodeTypesetter } from './typesetter';
 
 /** A device with nobody at it, for commands, benchmarks and tests. Its files live in `folder`. */
@@ -14,7 +15,11 @@ export function nodeDevice(folder: string): Device {
     openDatabase: () => openMemoryDatabase(),
     installId: async () => installId,
     files: nodeFiles(folder),
-    photos: { pick: async () => refuse('cancelled'), onDropped: null },
+    photos: {
+      pick: async () => refuse('cancelled'),
+      fromBytes: async (bytes) => photoFromBytes(bytes),
+      onDropped: null,
+    },
     documents: { pick: async () => refuse('cancelled') },
     share: { send: null, save: async () => refuse('cancelled'), print: null },
     secrets: {
