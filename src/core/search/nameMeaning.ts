@@ -99,19 +99,19 @@ export function meaningOfName(
   name: string,
   category: Category = 'other',
   tokenize: (text: string) => readonly Token[] = tokensOf,
+  tokens = tokenize(name),
 ): Link[] {
   const links: Link[] = [];
-  const parts = name.split(partBreak);
-  if (parts.length > 1) {
-    // "Shutoff (water)" and "Salt & pepper" may each be one name.
-    const tokens = tokenize(name.replace('&', ' and '));
-    const phrases = phrasesIn(tokens);
-    for (const { start, end, senses } of phrases)
-      if (end - start > 1) link(links, senses, 'is', 0.9);
-    const [first, second] = phrases;
-    if (first && second) link(links, compoundOf(second, first), 'is', 0.95);
+  if (!partBreak.test(name)) {
+    readPart(links, tokens, category);
+    return links;
   }
-  parts.forEach((part, index) => {
+  // "Shutoff (water)" and "Salt & pepper" may each be one name.
+  const phrases = phrasesIn(tokenize(name.replace('&', ' and ')));
+  for (const { start, end, senses } of phrases) if (end - start > 1) link(links, senses, 'is', 0.9);
+  const [first, second] = phrases;
+  if (first && second) link(links, compoundOf(second, first), 'is', 0.95);
+  name.split(partBreak).forEach((part, index) => {
     const from = links.length;
     readPart(links, tokenize(part), category);
     if (index > 0) for (const later of links.slice(from)) later.weight *= 0.92;
