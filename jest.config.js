@@ -6,13 +6,19 @@ const esmPackages = [
   '@react-navigation',
   '@noble',
   '@scure',
+  'hucre',
+  'iconv-lite',
+  'lucide-react-native',
   'standard-navigation',
 ];
 
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/cli', '<rootDir>/scripts'],
   testEnvironment: '<rootDir>/jest/environment.js',
-  transform: { ...phonePreset.transform, '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.(m?js|tsx?)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    '\\.png$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
+  },
   transformIgnorePatterns: [`node_modules/(?!(${esmPackages.join('|')})/)`],
   moduleNameMapper: { '^@sqlite.org/sqlite-wasm$': '<rootDir>/jest/sqlite.js' },
 };

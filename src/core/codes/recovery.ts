@@ -5,7 +5,7 @@ import { readSetting, writeSetting, type Setting } from '../home/settings';
 import type { HomeStore } from '../home/store';
 import { ok, type Outcome, type WriteProblem } from '../outcome';
 import { codeCipher } from './codes';
-import { gateSetting, type GatePass } from './gate';
+import { gateSetting } from './gate';
 import {
   adoptSecret,
   homeSecret,
@@ -14,7 +14,6 @@ import {
   type SecretProblem,
 } from './keyring';
 import { newSecret, type Secret } from './secret';
-import { wordsOf } from './words';
 
 /** The secret whose words the person has written down and typed back. */
 export const confirmedSecretSetting: Setting<string | null> = {
@@ -28,18 +27,10 @@ export function areWordsConfirmed(store: HomeStore): boolean {
   return secretId !== null && store.setting(confirmedSecretSetting) === secretId;
 }
 
-export async function recoveryWords(
-  store: HomeStore,
-  _pass: GatePass,
-): Promise<Outcome<string[], SecretProblem>> {
-  const secret = await homeSecret(store);
-  return secret.ok ? ok(wordsOf(secret.value)) : secret;
-}
-
-/** The secrets whose words are of use here: the home's own, and those of codes set aside. */
-export async function wantedSecretIds(store: HomeStore): Promise<string[]> {
-  const ids = (await store.readCodes()).map((code) => code.secretId);
-  return [...new Set([store.setting(secretIdSetting) ?? [], ids].flat())];
+/** The earlier secrets that some codes are still sealed under. */
+export async function setAsideSecretIds(store: HomeStore): Promise<string[]> {
+  const ids = new Set((await store.readCodes()).map((code) => code.secretId));
+  return [...ids].filter((id) => id !== store.setting(secretIdSetting));
 }
 
 function forgetPin(edit: Edit): void {

@@ -87,7 +87,7 @@ export function testDevice(overrides: Partial<Device> = {}, databaseFile?: Uint8
         return { ...writer, write: watched(`append ${path}`, writer.write) };
       }),
     },
-    photos: { pick: async () => world.photoPicks.shift() ?? refuse('cancelled'), onDropped: null },
+    photos: { ...base.photos, pick: async () => world.photoPicks.shift() ?? refuse('cancelled') },
     documents: {
       async pick() {
         const file = world.filePicks.shift();

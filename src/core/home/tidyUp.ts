@@ -1,0 +1,10 @@
+import { pruneDrafts } from './drafts';
+import { deleteExpired } from './recentlyDeleted';
+import type { HomeStore } from './store';
+
+/** Erases what has waited long enough, and what a crash left. What fails is tried at the next start. */
+export async function tidyUp(store: HomeStore): Promise<void> {
+  await store.change(deleteExpired);
+  await store.change(pruneDrafts);
+  await store.sweepFiles().catch(() => undefined);
+}

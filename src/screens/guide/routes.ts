@@ -1,0 +1,7 @@
+import type { RouteTable } from '../route';
+
+export type GuideRoutes = {
+  AboutHome: undefined;
+};
+
+export const guideRoutes: Partial<RouteTable<GuideRoutes>> = {};

@@ -1,0 +1,81 @@
+import { useAtomValue } from 'jotai';
+import Lock from 'lucide-react-native/icons/lock';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { favouritesAtom } from '../../state/home';
+import { ButtonRow } from '../../ui/Button';
+import { Section } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { radius, space, target, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { categoryLook, type Look } from '../item/categoryLook';
+import { useNavigator } from '../routes';
+
+const subjects = ['water', 'gas', 'electric', 'keys', 'codes'] as const;
+
+export function QuickFinds(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigator();
+  const favourites = useAtomValue(favouritesAtom);
+  return (
+    <Section title={t('home.quickFinds')}>
+      <ButtonRow>
+        {subjects.map((subject) => (
+          <Tile
+            key={subject}
+            label={t(`home.quickFind.${subject}`)}
+            {...(subject === 'codes' ? { icon: Lock, accent: 'slate' } : categoryLook[subject])}
+            onPress={() => navigation.navigate('QuickFind', { subject })}
+          />
+        ))}
+        {favourites.map(({ id, name }) => (
+          <Tile
+            key={id}
+            label={name}
+            icon={Star}
+            accent="sand"
+            onPress={() => navigation.navigate('ItemDetail', { itemId: id })}
+          />
+        ))}
+      </ButtonRow>
+    </Section>
+  );
+}
+
+function Tile({
+  label,
+  icon,
+  accent,
+  onPress,
+}: Look & { label: string; onPress(): void }): ReactNode {
+  const { ink, tint } = useTheme().accents[accent];
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: tint, borderColor: ink }]}
+    >
+      <Icon icon={icon} colour={ink} />
+      <Text face="bold" colour={ink}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: target.large,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight,
+    paddingHorizontal: space.snug,
+    paddingVertical: space.tight,
+    borderWidth: 2,
+    borderRadius: radius,
+  },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Item } from '../../core/home/types';
+import { clearOfHole, Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { usePlace } from './usePlace';
+
+/** The answer to "where is it?": the most exact line first, in the largest type. */
+export function WhereTag({ item }: { item: Item }): ReactNode {
+  const { t } = useTranslation();
+  const place = usePlace(item).join(', ');
+  const lines = item.lentTo ? [t('item.lentTo', { name: item.lentTo })] : [item.whereText, place];
+  const [answer = t('item.noWhere'), more] = lines.filter(Boolean);
+  return <AnswerTag answer={answer} more={more} />;
+}
+
+export function AnswerTag({ answer, more }: { answer: string; more?: string }): ReactNode {
+  const { t } = useTranslation();
+  const colour = useTheme().colours.onTag;
+  return (
+    <Tag>
+      <Text kind="small" colour={colour} style={clearOfHole}>
+        {t('item.whereItIs')}
+      </Text>
+      <Text kind="answer" colour={colour}>
+        {answer}
+      </Text>
+      {more ? <Text colour={colour}>{more}</Text> : null}
+    </Tag>
+  );
+}

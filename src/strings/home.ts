@@ -1,0 +1,17 @@
+export const home = {
+  title: 'My home',
+  empty: 'Nothing saved yet — add your first item, like the water shutoff',
+  promise: 'Everything stays on this device. There is no account.',
+  restore: 'Restore a backup',
+  search: 'Search your home',
+  quickFinds: 'Quick finds',
+  quickFind: { water: 'Water', gas: 'Gas', electric: 'Electric', keys: 'Keys', codes: 'Codes' },
+  addItem: 'Add item',
+  addRoom: 'Add room',
+  addMany: 'Add many things at once',
+  rooms: 'Rooms',
+  reorderRooms: 'Change the order of rooms',
+  unfinished: 'Not saved yet: {{name}}',
+  unfinishedNoName: 'An item is not saved yet',
+  carryOn: 'Carry on where you stopped',
+} as const;

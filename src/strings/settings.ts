@@ -1,0 +1,77 @@
+export const settings = {
+  title: 'Settings',
+  groups: { safe: 'Keep it safe', home: 'Your home', app: 'This app' },
+  backup: 'Backup',
+  backupDetail: 'Keep a copy, or restore one',
+  aboutHome: 'About this home',
+  aboutHomeDetail: 'Address and who to call',
+  more: 'More tools',
+  moreDetail: 'Labels, lists, checks and scans',
+  tools: {
+    walkThrough: 'Check that things are still there',
+    reminders: 'Reminders',
+    labels: 'Print labels',
+    exportList: 'Save as a spreadsheet',
+    openScan: 'Open a room scan',
+  },
+  tips: 'Leave a tip',
+  tipsDetail: 'Optional. It unlocks nothing',
+  textSize: {
+    title: 'Text size',
+    detail: 'Text also follows this device’s own text size.',
+    sizes: { standard: 'Standard', large: 'Large', larger: 'Larger', largest: 'Largest' },
+    preview: 'Preview',
+    previewWhere: 'Basement, behind the furnace',
+  },
+  deleted: {
+    title: 'Recently deleted',
+    empty: 'Nothing is here. Things you delete wait here for 30 days, in case you want them back.',
+    why: 'These are erased for good after 30 days.',
+    room: 'Room',
+    roomWithItems_one: 'Room with {{count, number}} item',
+    roomWithItems_other: 'Room with {{count, number}} items',
+    daysLeft_one: '{{count}} day left',
+    daysLeft_other: '{{count}} days left',
+    putBack: 'Put back',
+    putBackSpoken: 'Put back {{name}}',
+    putBackDone: '“{{name}}” is back',
+    deleteNow: 'Delete now',
+    deleteNowSpoken: 'Delete now: {{name}}',
+    question: 'Delete “{{name}}” for good?',
+    questionDetail: 'Its photos and codes are erased too. This cannot be undone.',
+    confirm: 'Delete for good',
+  },
+  privacy: {
+    title: 'About privacy',
+    parts: {
+      stays: {
+        title: 'It stays with you',
+        text: 'Everything you save stays on this device. There are no accounts, no adverts and no tracking. We receive nothing.',
+      },
+      codes: {
+        title: 'Codes are locked',
+        text: 'Codes are stored scrambled. They show only after your passcode or PIN, and search never looks at them. Names, notes and photos are not locked: anyone who can use this device can see them.',
+      },
+      photos: {
+        title: 'Photos lose their location',
+        text: 'The hidden record of where a photo was taken is removed when you add it.',
+      },
+      backups: {
+        title: 'Backups are for you alone',
+        text: 'Backups are scrambled before they leave this device. Only your recovery words open them, so we cannot help if you lose the words.',
+      },
+      phoneBackup: {
+        title: 'Your phone’s own backup',
+        text: 'Your phone’s own backup, or a move to a new phone, may copy what you saved here. Codes stay scrambled there too.',
+      },
+      browser: {
+        title: 'This browser holds your home',
+        text: 'Clearing this browser’s data erases your home. Keep a backup.',
+      },
+      guide: {
+        title: 'Guides can be read by anyone',
+        text: 'Anyone who has a guide or spreadsheet you made can read it. Codes are left out unless you ask for them.',
+      },
+    },
+  },
+} as const;
