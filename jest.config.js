@@ -10,6 +10,14 @@ const esmPackages = [
   'iconv-lite',
   'lucide-react-native',
   'standard-navigation',
+  'pdfkit',
+  'fontkit',
+  'linebreak',
+  'png-js',
+  'restructure',
+  'unicode-[a-z]+',
+  'dfa',
+  'brotli',
 ];
 
 const shared = {
@@ -41,6 +49,8 @@ module.exports = {
     {
       ...shared,
       displayName: 'logic',
+      // The portable builds of libraries, as phones load them.
+      testEnvironmentOptions: { customExportConditions: ['require'] },
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/platform/phone/'],
     },
