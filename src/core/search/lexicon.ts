@@ -21,6 +21,9 @@ export type Concept = {
 /** One meaning of a name, and how likely it is, from 0 to 1. */
 export type Sense = { concept: Concept; weight: number };
 
+/** A group's first parent is what it mainly is. The others count as this many steps away. */
+export const sideStep = 4;
+
 const groupLines = compiled.groups.split('\n');
 const senseLines = compiled.senses.split(' ');
 /** Sorted, so that names which start alike stand together. */
@@ -52,11 +55,12 @@ export function conceptAt(id: number): Concept {
     fromWordNet: id >= compiled.firstFromWordNet,
   };
   ancestors.set(concept, 0);
-  for (const parent of idsIn(parents)) {
+  idsIn(parents).forEach((parent, order) => {
+    const step = order === 0 ? 1 : sideStep;
     conceptAt(parent).ancestors.forEach((steps, ancestor) => {
-      ancestors.set(ancestor, Math.min(steps + 1, ancestors.get(ancestor) ?? Infinity));
+      ancestors.set(ancestor, Math.min(steps + step, ancestors.get(ancestor) ?? Infinity));
     });
-  }
+  });
   concepts.set(id, concept);
   return concept;
 }

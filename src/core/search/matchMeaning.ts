@@ -24,7 +24,7 @@ const categoryKeys = new Map<string, Category>([
   ['pet supply', 'pets'],
 ]);
 
-const directness = { sameThing: 0.9, kind: 0.82, eachStepDown: 0.008, mention: 0.5, nearMiss: 0.5 };
+const directness = { sameThing: 0.9, kind: 0.82, eachStepDown: 0.005, mention: 0.5, nearMiss: 0.5 };
 
 /** Visits each item that is this concept or a kind of it, with the number of steps between. */
 export function forKinds(

@@ -7,7 +7,7 @@ import type { Entry, SearchIndex } from './searchIndex';
 import { hasDigit, isUnspaced, root, singular, splitWords } from './words';
 
 /** A word in a name counts in full only when it is what the item is, which meaning tells. */
-export const weights = { name: 5, inName: 3.5, category: 3, place: 2, note: 1, earlier: 0.5 };
+export const weights = { name: 5, inName: 3.3, category: 3, place: 2, note: 1, earlier: 0.5 };
 const fieldWeights = [weights.place, weights.note, weights.earlier];
 /** After "in" or "under", a place counts for more than a name. */
 const placeFirstWeights = [weights.name, weights.note, weights.earlier];

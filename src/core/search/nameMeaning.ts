@@ -25,12 +25,21 @@ function link(links: Link[], senses: readonly Sense[], role: Link['role'], share
 }
 
 /** Keeps the senses of an unclear word that the rest of the item agrees with, if it does with any. */
-function inContext(head: Phrase, others: readonly Phrase[], category: Category): readonly Sense[] {
+function inContext(
+  head: Phrase,
+  others: readonly Phrase[],
+  compounds: readonly Sense[],
+  category: Category,
+): readonly Sense[] {
   if (head.senses.length < 2) return head.senses;
   const agrees = (concept: Concept): boolean =>
     (category !== 'other' && concept.category === category) ||
-    others.some((other) =>
-      [...other.senses, ...subjectOf(other)].some((sense) => concept.ancestors.has(sense.concept)),
+    compounds.some((compound) => compound.concept.ancestors.has(concept)) ||
+    others.some(
+      (other) =>
+        other.senses.some(
+          (sense) => sense.concept.ancestors.has(concept) || concept.ancestors.has(sense.concept),
+        ) || subjectOf(other).some((subject) => concept.ancestors.has(subject.concept)),
     );
   const agreed = head.senses.filter(({ concept }) => agrees(concept));
   return agreed.length > 0 ? agreed.map(({ concept }) => ({ concept, weight: 1 })) : head.senses;
@@ -50,12 +59,13 @@ function readThing(links: Link[], thing: Phrase[], tail: Phrase[], category: Cat
   if (!head) return;
   const others = thing.filter((phrase) => phrase !== head).concat(tail);
   const isOnlyAdjective = headAt < thing.length - 1 && describers.has(head.key);
-  if (!isOnlyAdjective) link(links, inContext(head, others, category), 'is', share);
+  const compounds = others.flatMap((other) => compoundOf(other, head));
+  link(links, compounds, 'is', 0.95);
+  if (!isOnlyAdjective) link(links, inContext(head, others, compounds, category), 'is', share);
   if (headAt < thing.length - 1) link(links, subjectOf(head), 'belongs', 0.9);
 
   const isHolder = holders.has(head.key) || head.senses[0]?.concept.fromWordNet;
   for (const other of others) {
-    link(links, compoundOf(other, head), 'is', 0.95);
     if (describers.has(other.key)) continue;
     link(links, subjectOf(other), 'belongs', 0.8);
     // A "Battery box" is where the batteries are, and "Nurofen tablets" are Nurofen.

@@ -61,11 +61,11 @@ export function compoundOf(
 ): readonly Sense[] {
   const direct = sensesOf(modifier.key + head.key);
   if (direct.length > 0) return direct;
-  const headConcept = head.senses[0]?.concept;
-  if (!headConcept) return direct;
-  for (const key of keysOf(headConcept)) {
-    const senses = sensesOf(modifier.key + key);
-    if (senses[0] && sharesAncestor(senses[0].concept, headConcept)) return senses;
+  for (const { concept } of head.senses) {
+    for (const key of keysOf(concept)) {
+      const senses = sensesOf(modifier.key + key);
+      if (senses[0] && sharesAncestor(senses[0].concept, concept)) return senses;
+    }
   }
   const modifierConcept = modifier.senses[0]?.concept;
   for (const key of modifierConcept ? keysOf(modifierConcept) : []) {

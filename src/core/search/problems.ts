@@ -100,6 +100,7 @@ export function problemsIn(reading: Reading): ProblemMatch[] {
     const describesThing =
       wanted.length === 1 &&
       last !== undefined &&
+      last.senses.length > 0 &&
       mask === (1 << last.start) >> 1 &&
       !/(ing|ed|en|y)$/.test(terms[last.start - 1]?.text ?? '') &&
       !isSentence(reading);

@@ -77,11 +77,17 @@ export function isRealWord({ text, stem }: Token): boolean {
 }
 
 /** A word that the home has is likelier than one that only the vocabulary has. */
-const [elsewhereCost, vocabularyCost, nearlyAsGood] = [0.1, 0.3, 0.55];
+const [elsewhereCost, vocabularyCost, nearlyAsGood, lastTryExtra] = [0.1, 0.3, 0.6, 0.6];
 
-function correctionsOf(term: Term, words: HomeWords, limit: number, isReal: boolean): Correction[] {
+function correctionsOf(
+  term: Term,
+  words: HomeWords,
+  limit: number,
+  isReal: boolean,
+  isLastTry: boolean,
+): Correction[] {
   const typed = new Spelling(term.text);
-  const reach = Math.min(6, Math.max(2, term.text.length - 1));
+  const reach = Math.min(6, Math.max(2, term.text.length - 1)) + (isLastTry && !isReal ? 2 : 0);
   const accepts = (word: Word): boolean => (isReal ? word.inNames.length > 0 : word.isInHome);
   const found = words.spellings.near(typed, limit, reach, accepts);
   for (const correction of found) {
@@ -111,7 +117,9 @@ function correctionsOf(term: Term, words: HomeWords, limit: number, isReal: bool
     }
   }
   found.sort((a, b) => a.cost - b.cost || (a.text < b.text ? -1 : 1));
-  return found.filter(({ cost }) => cost <= (found[0]?.cost ?? 0) + nearlyAsGood).slice(0, 4);
+  const least = found[0]?.cost ?? 0;
+  const worst = least + nearlyAsGood + (isLastTry ? Math.max(0, least - 0.7) : 0);
+  return found.filter(({ cost }) => cost <= worst).slice(0, 5);
 }
 
 function limitFor(term: Term, reading: Reading, isReal: boolean): number {
@@ -119,19 +127,19 @@ function limitFor(term: Term, reading: Reading, isReal: boolean): number {
   if (!isReal) return limit;
   // A real word is seldom a slip, and the name of a thing that the home lacks hardly ever is.
   const sense = sensesOf(term.stem)[0];
-  if (!sense) return Math.min(limit, 0.95);
+  if (!sense) return Math.min(limit, 1.2);
   const standsAlone = reading.terms.filter(({ isNeeded }) => isNeeded).length === 1;
   return standsAlone && !sense.concept.fromWordNet ? 0 : 0.6;
 }
 
 /**
- * Readings with the unknown words corrected. `doubtsRealWords` is for a question that found
- * nothing, and also corrects words such as "brake" in "brake box".
+ * Readings with the unknown words corrected. `isLastTry` is for a question that found
+ * nothing: it reaches further, and also corrects real words such as "brake" in "brake box".
  */
 export function correctedReadings(
   asTyped: Reading,
   words: HomeWords,
-  doubtsRealWords: boolean,
+  isLastTry: boolean,
 ): Reading[] {
   const { terms, phrases } = asTyped;
   const options = terms.map((term, index): Correction[] => {
@@ -144,9 +152,10 @@ export function correctedReadings(
       !isReal &&
       (words.startingWith(term.text).length > 0 ||
         sensesStartingWith(phraseAt(terms, index, index + 1).key, Infinity).length > 0);
-    if ((isReal || isUnfinished) !== doubtsRealWords) return [];
-    const limit = limitFor(term, asTyped, isReal);
-    return limit > 0 ? correctionsOf(term, words, limit, isReal) : [];
+    const isSurelyWrong = !isReal && !isUnfinished;
+    if (!isSurelyWrong && !isLastTry) return [];
+    const limit = limitFor(term, asTyped, isReal) + (isSurelyWrong && isLastTry ? lastTryExtra : 0);
+    return limit > 0 ? correctionsOf(term, words, limit, isReal, isLastTry) : [];
   });
 
   const read = (choices: readonly (Correction | undefined)[]): Reading => {
@@ -159,12 +168,16 @@ export function correctedReadings(
       corrected: texts.join(' '),
     };
   };
-  const likeliest = options.map(([first]) => (doubtsRealWords ? undefined : first));
+  const likeliest = options.map(([first]) => first);
   const readings = likeliest.some(Boolean) ? [read(likeliest)] : [];
   options.forEach((corrections, index) => {
     for (const correction of corrections.filter((other) => other !== likeliest[index])) {
       readings.push(read(likeliest.map((first, at) => (at === index ? correction : first))));
     }
+    // Of several real words, most likely only one is wrong.
+    if (isLastTry && corrections[0] && likeliest.filter(Boolean).length > 1) {
+      readings.push(read(likeliest.map((first, at) => (at === index ? first : undefined))));
+    }
   });
-  return readings.slice(0, 6);
+  return readings.slice(0, 8);
 }

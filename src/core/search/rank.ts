@@ -187,8 +187,11 @@ export class Ranking {
   }
 
   private addHelpers(): void {
-    const named = this.things.length === 1 && this.result.best > weights.name * this.reading.trust;
+    const best = this.result.best / this.reading.trust;
+    const named = this.things.length === 1 && best > weights.name;
     for (const { helpers, fit, isBareWord } of problemsIn(this.reading)) {
+      // "Smoke d" is on its way to a detector, and is no fire.
+      if (fit < 0.7 && best > weights.category) continue;
       this.hasProblem = true;
       // A thing called by the very words comes before what helps with them.
       const top = isBareWord ? 7 : named ? 4 : 2.5 + fit * 4;

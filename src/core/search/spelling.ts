@@ -31,7 +31,7 @@ const soundRules: readonly (readonly [RegExp, string])[] = [
   [/ture/g, 'Cer'],
   [/ch(?=[rl])/g, 'k'],
   [/t?ch/g, 'C'],
-  [/s?c(?=[eiy])|z|^ps/g, 's'],
+  [/s?c(?=[eiy])|z|^ps|^x/g, 's'],
   [/dg|g(?=[eiy])/g, 'j'],
   [/que$/, 'k'],
   [/qu/g, 'kw'],
@@ -138,7 +138,7 @@ export class Spelling {
 }
 
 const firstSounds = new Map(
-  ['a e i o u', 'c k q s z ps', 'f ph', 'g j', 'n kn gn', 'r wr'].flatMap((group, sound) =>
+  ['a e i o u', 'c k q s z x ps', 'f ph', 'g j', 'n kn gn', 'r wr'].flatMap((group, sound) =>
     group.split(' ').map((start) => [start, sound] as const),
   ),
 );
@@ -187,9 +187,9 @@ export class SpellingList<Word extends Spelling> {
           continue;
         if (!accepts(word)) continue;
         const start = word.text[0] === text[0] ? 0 : startsAlike ? 0.15 : 0.35;
-        const byLetter = distance(typed.letters, word.letters, limit + 0.6) + start;
+        const byLetter = distance(typed.letters, word.letters, limit + 1) + start;
         const byEar = startsAlike ? distance(typed.sound, word.sound, limit) + byEarCost : byLetter;
-        const cost = Math.min(byLetter, byEar * 0.75 + Math.min(byLetter, byEar + 1.2) * 0.25);
+        const cost = Math.min(byLetter, byEar * 0.7 + Math.min(byLetter, byEar + 1.5) * 0.3);
         if (cost <= limit) found.push({ text: word.text, cost });
       }
     }
