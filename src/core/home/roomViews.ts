@@ -31,7 +31,7 @@ export function pinsOnView(home: Pick<Home, 'pins'>, viewId: string): Pin[] {
 }
 
 /** The place of a pin on a scan, in metres. */
-export function spotOf({ x, y, z }: Spot): { x: number; y: number; z: number } {
+export function spotOf({ x, y, z }: Omit<Spot, 'viewId'>): { x: number; y: number; z: number } {
   return { x, y, z: z ?? 0 };
 }
 

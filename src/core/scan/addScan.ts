@@ -30,11 +30,13 @@ export async function addScan(
   store.holdFile(id);
   try {
     await files.write(scanPath(id, 'json'), new TextEncoder().encode(JSON.stringify(file)));
-    if (modelPath) await files.move(modelPath, scanPath(id, 'usdz'));
+    // After a failed try the model is gone, but the geometry is still worth saving.
+    const hasModel = modelPath !== undefined && (await files.size(modelPath)) !== null;
+    if (hasModel) await files.move(modelPath, scanPath(id, 'usdz'));
     return await store.change(async (edit): Promise<Outcome<ScanAdded, RoomProblem>> => {
       const earlier = edit.home.rooms.get(room.id)?.scans;
       if (!earlier && room.name === undefined) return refuse('roomGone');
-      const scans = [{ id, hasModel: modelPath !== undefined }, ...(earlier ?? [])];
+      const scans = [{ id, hasModel }, ...(earlier ?? [])];
       const saved = saveRoom(edit, { ...room, scans });
       if (!saved.ok) return saved;
 
