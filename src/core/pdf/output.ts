@@ -1,9 +1,9 @@
 import type { PDFDocument } from 'pdfkit';
 import type { FileWriter } from '../capabilities/files';
+import { takeTurns } from '../takeTurns';
 
 /** Each write crosses a phone's native bridge, so they are few and large. */
 const bytesPerWrite = 512 * 1024;
-const longestTurnMilliseconds = 30;
 
 export class Cancelled extends Error {}
 
@@ -11,7 +11,7 @@ export class Cancelled extends Error {}
 export class Output {
   private chunks: Uint8Array[] = [];
   private waiting = 0;
-  private turnStart = Date.now();
+  private readonly giveWay = takeTurns();
   private readonly ended: Promise<void>;
 
   constructor(
@@ -29,10 +29,7 @@ export class Output {
   /** Lets the file and the screen catch up. Throws if the work was cancelled. */
   async pause(): Promise<void> {
     if (this.waiting >= bytesPerWrite) await this.flush();
-    if (Date.now() - this.turnStart >= longestTurnMilliseconds) {
-      await new Promise<void>((resolve) => setTimeout(resolve, 0));
-      this.turnStart = Date.now();
-    }
+    await this.giveWay();
     if (this.signal?.aborted) throw new Cancelled();
   }
 
