@@ -49,7 +49,7 @@ export function matchSenses(
 ): void {
   for (const { concept, weight } of senses) {
     const otherName: Reason = { kind: 'otherName', term: asked || concept.label };
-    const kindOf: Reason = { kind: 'kindOf', term: concept.label };
+    const kindOf: Reason = { kind: 'kindOf', term: asked || concept.label };
     const related: Reason = { kind: 'related', term: asked || concept.label };
     const full = weights.name * weight * share;
     forKinds(index, concept, (slot, link, steps) => {

@@ -27,6 +27,7 @@ export class TextMatcher {
     const isOpen = term.isOpen || (!isThing && text.length > 2 && scores.slots.length === 0);
     if (isOpen && !(hasDigit(text) && scores.slots.length > 0)) {
       const isWhole = isUnspaced(text);
+      if (isWhole) this.matched.add(text.charAt(0));
       const namesOnly = !isWhole && (isThing || text.length < 3 || hasDigit(text));
       for (const word of words.startingWith(text)) {
         const share = (isThing ? 0.5 : 0.75) + (0.15 * text.length) / word.text.length;

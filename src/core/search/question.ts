@@ -1,4 +1,5 @@
 // Takes a typed question apart, and works out what its misspelt words might have been.
+import { tidyLine } from '../text';
 import { fillers, negations, placeWords, troubleWords, vagueNouns } from './grammar';
 import type { HomeWords, Word } from './homeWords';
 import { isEnglish, sensesOf, sensesStartingWith } from './lexicon';
@@ -11,7 +12,7 @@ import {
   type Correction,
 } from './spelling';
 import compiled from './vocabulary.generated.json';
-import { hasDigit, isUnspaced, singular, wordSet } from './words';
+import { hasDigit, isUnspaced, singular, splitWords, wordSet } from './words';
 
 export type Term = Token & {
   /** An item must account for every needed word. */
@@ -47,6 +48,16 @@ export function readingOf(words: readonly string[], isTyping: boolean): Reading 
   const last = terms.at(-1);
   if (last && !terms.some((term) => term.isNeeded)) last.isNeeded = true;
   return { terms, phrases, trust: 1, corrected: null };
+}
+
+/** The thing in a question, as a name for a new item: "where is my kayak?" gives "Kayak". */
+export function nameAskedFor(question: string): string {
+  const words = tidyLine(question)
+    .replace(/[?!.]+$/, '')
+    .split(/\s+/);
+  const start = words.findIndex((word) => !splitWords(word).every((part) => fillers.has(part)));
+  const name = words.slice(Math.max(0, start)).join(' ');
+  return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
 let vocabularySpellings: SpellingList<Spelling> | undefined;

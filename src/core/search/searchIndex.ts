@@ -39,7 +39,7 @@ export class SearchIndex {
   private readonly slots = new Map<string, number>();
   private readonly freeSlots: number[] = [];
 
-  constructor(public home: Home) {
+  constructor(private home: Home) {
     this.add(home.items.values());
   }
 

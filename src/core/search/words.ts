@@ -49,6 +49,13 @@ export function splitWords(text: string): string[] {
   );
 }
 
+const aroundWords = new RegExp(`([${unspaced}]|(?:(?![${unspaced}])[\\p{L}\\p{N}\\p{M}'’])+)`, 'u');
+
+/** Cuts text before and after each word, and loses nothing. */
+export function splitAroundWords(text: string): string[] {
+  return text.split(aroundWords).filter(Boolean);
+}
+
 export function hasDigit(word: string): boolean {
   return /\d/.test(word);
 }

@@ -1,8 +1,15 @@
+import type { QuickSubject } from '../../core/search/quickFinds';
 import type { RouteTable } from '../route';
 
 export type SearchRoutes = {
   Search: undefined;
-  QuickFind: { subject: 'water' | 'gas' | 'electric' | 'keys' | 'codes' };
+  QuickFind: { subject: QuickSubject };
 };
 
-export const searchRoutes: Partial<RouteTable<SearchRoutes>> = {};
+export const searchRoutes: RouteTable<SearchRoutes> = {
+  Search: { path: 'search', load: async () => (await import('./SearchScreen')).SearchScreen },
+  QuickFind: {
+    path: 'find/:subject',
+    load: async () => (await import('./QuickFindScreen')).QuickFindScreen,
+  },
+};
