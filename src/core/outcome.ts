@@ -14,6 +14,12 @@ export function refuse<const Reason extends string>(reason: Reason): Refusal<Rea
   return { ok: false, reason };
 }
 
+/** For scripts and tests, where a refusal is a fault: the value, or else an error. */
+export function valueOf<Value>(outcome: Outcome<Value, string>): Value {
+  if (!outcome.ok) throw new Error(`Refused: ${outcome.reason}`);
+  return outcome.value;
+}
+
 /** Thrown by files and the database when the disk is full. */
 export class NoSpaceError extends Error {}
 

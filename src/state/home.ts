@@ -51,6 +51,12 @@ export const favouritesAtom = atom((get) =>
   [...get(itemsAtom).values()].filter((item) => item.favourite).sort(byName),
 );
 
+/** Each different where text, newest first, with its words ready to be searched. */
+export const earlierWhereTextsAtom = atom((get) => {
+  const texts = new Set([...get(itemsAtom).values()].map((item) => item.whereText).reverse());
+  return [...texts].map((text) => ({ text, words: ` ${text.toLowerCase()}` }));
+});
+
 /** For changes, and for reading the home inside a handler. */
 export function useStore(): HomeStore {
   return useAtoms().get(storeAtom);

@@ -50,8 +50,6 @@ export const codes = {
     why: 'Print these 12 words or write them down. They open your codes and backups if you forget your PIN or lose this device.',
     keepApart: 'Keep them somewhere safe, away from this device and your backup.',
     numbered: '{{number}}. {{word}}',
-    print: 'Print recovery sheet',
-    saveSheet: 'Save recovery sheet',
     written: 'I have them on paper',
     checkWhy: 'Type two of the words from your paper.',
     wordNumber: 'Word {{number}}',
@@ -76,6 +74,27 @@ export const codes = {
       'The codes you saved will be set aside. Only the old words can open them or your old backups. Everything else stays as it is. You will get new words and need a new sheet.',
     startAgainYes: 'Set my old codes aside',
     oldCodesBack: 'Your earlier codes are back',
+  },
+  sheet: {
+    title: 'Home Guide recovery sheet',
+    madeOn: 'Made on {{when, day}}',
+    introduction:
+      'These 12 words open your codes and your backups. Nobody can give you another copy.',
+    sections: [
+      {
+        heading: 'Keep it safe',
+        text: 'Keep this page away from your phone and your backup. Anyone who has both the words and a backup can read all of it.',
+      },
+      {
+        heading: 'On a new phone or computer',
+        text: 'Open Home Guide, choose “Restore a backup”, and type the words in order.',
+      },
+      {
+        heading: 'If you forget your PIN',
+        text: 'Choose “I forgot my PIN”, and type the words in order.',
+      },
+    ],
+    failed: 'The sheet could not be made. Write the words down instead.',
   },
   settings: {
     title: 'Codes and PIN',

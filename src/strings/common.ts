@@ -1,7 +1,9 @@
 import { limits } from '../core/limits';
 
 export const common = {
-  appName: 'Home Guide',
+  /** What a translation says of itself. */
+  language: 'en',
+  direction: 'ltr',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

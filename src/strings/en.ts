@@ -35,5 +35,6 @@ export const en = {
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
+    interpolationFormatTypeMap: { day: Date; moment: Date };
   }
 }

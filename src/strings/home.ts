@@ -9,6 +9,7 @@ export const home = {
   addItem: 'Add item',
   addRoom: 'Add room',
   addMany: 'Add many things at once',
+  whoToCall: 'Who to call',
   rooms: 'Rooms',
   reorderRooms: 'Change the order of rooms',
   unfinished: 'Not saved yet: {{name}}',

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   underlined: { textDecorationLine: 'underline' },
   stack: { gap: space.snug },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.snug },
-  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
 });

@@ -44,7 +44,7 @@ export function Row({ title, detail, onPress, icon, leading, children }: Props):
           </>
         )}
       </View>
-      {stacked ? null : <Icon icon={ChevronRight} colour={colours.inkSoft} />}
+      {stacked ? null : <Icon points icon={ChevronRight} colour={colours.inkSoft} />}
     </Touchable>
   );
 }

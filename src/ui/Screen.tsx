@@ -151,7 +151,7 @@ function Header({ title, heading }: { title: string } & Heading): ReactNode {
           onPress={() => navigation.isFocused() && navigation.goBack()}
           style={styles.back}
         >
-          <Icon icon={ChevronLeft} colour={colours.primary} />
+          <Icon points icon={ChevronLeft} colour={colours.primary} />
           <Text face="bold" tone="primary">
             {t('common.back')}
           </Text>

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { flowing } from './direction';
 import { focusableByScript, LastPressedContext, moveFocusTo } from './focus';
 import { Text } from './Text';
 import { columnWidth, radius, space, useTheme } from './theme';
@@ -44,6 +45,7 @@ export function Sheet({ title, cancelLabel, keepsFocus, onCancel, children }: Pr
     >
       <LastPressedContext value={null}>
         <KeyboardAvoidingView
+          {...flowing(t('common.direction'))}
           behavior="padding"
           onAccessibilityEscape={onCancel}
           style={[styles.scrim, { backgroundColor: colours.scrim, paddingTop: insets.top }]}

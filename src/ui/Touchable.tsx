@@ -1,12 +1,14 @@
 import { use, useRef, useState, type ReactNode } from 'react';
 import {
   Pressable,
+  type GestureResponderEvent,
   type HostInstance,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { LastPressedContext } from './focus';
+import { isRepeatTap } from './repeatTap';
 import { target } from './theme';
 import { UnexpectedErrorContext } from './unexpectedError';
 
@@ -18,6 +20,8 @@ type Props = Omit<PressableProps, 'onPress' | 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 
+let lastTapped: HostInstance | null = null;
+
 /** The base of everything that can be tapped. */
 export function Touchable({ onPress, style, role = 'button', ...props }: Props): ReactNode {
   const element = useRef<HostInstance>(null);
@@ -26,8 +30,11 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Props):
   const working = useRef(false);
   const [busy, setBusy] = useState(false);
 
-  async function press(): Promise<void> {
-    if (working.current) return;
+  async function press(event: GestureResponderEvent): Promise<void> {
+    // The second tap of a shaky double must not undo a switch, or land on the next screen's button.
+    const mayRepeat = role === 'button' && lastTapped === element.current;
+    if ((isRepeatTap(event) && !mayRepeat) || working.current) return;
+    lastTapped = element.current;
     if (lastPressed) lastPressed.current = element.current;
     try {
       const work = onPress();
@@ -49,7 +56,7 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Props):
       role={role}
       aria-busy={busy}
       {...props}
-      onPress={() => void press()}
+      onPress={(event) => void press(event)}
       style={({ pressed }) => [smallest, style, pressed && pressedLook]}
     />
   );

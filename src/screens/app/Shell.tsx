@@ -1,8 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStrings } from '../../strings/i18n';
+import { flowing } from '../../ui/direction';
 import { ThemeProvider, useTheme } from '../../ui/theme';
 
 type Props = { languageTag: string; children: ReactNode };
@@ -22,9 +23,10 @@ export function Shell({ languageTag, children }: Props): ReactNode {
 }
 
 function Paper({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
   const { colours, dark } = useTheme();
   return (
-    <View style={{ flex: 1, backgroundColor: colours.page }}>
+    <View {...flowing(t('common.direction'))} style={{ flex: 1, backgroundColor: colours.page }}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       {children}
     </View>

@@ -12,6 +12,8 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
 import { useOnLeaving } from '../app/useOnLeaving';
+import { HandOverButtons } from '../guide/HandOverButtons';
+import { useRecoverySheet } from './useRecoverySheet';
 
 type Props = { secret: Secret; onChecked(): void; onHide(): void };
 
@@ -20,6 +22,7 @@ export function RecoveryWords({ secret, onChecked, onHide }: Props): ReactNode {
   const { stacked } = useTheme();
   const [step, setStep] = useState<'read' | 'check' | 'covered'>('read');
   const words = wordsOf(secret);
+  const sheet = useRecoverySheet(secret);
   // Printing leaves the app too, so go on to the check, but never back to the words from there.
   useOnLeaving(() => setStep('covered'));
 
@@ -46,6 +49,8 @@ export function RecoveryWords({ secret, onChecked, onHide }: Props): ReactNode {
           ))}
         </View>
       </Card>
+      {sheet?.ok ? <HandOverButtons file={sheet.value} isSecondary /> : null}
+      <Notice message={sheet?.ok === false ? t('codes.sheet.failed') : null} />
       <Text face="bold">{t('codes.words.keepApart')}</Text>
       <Button kind="filled" label={t('codes.words.written')} onPress={() => setStep('check')} />
     </>

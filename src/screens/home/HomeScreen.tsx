@@ -2,7 +2,8 @@ import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { itemsByRoomAtom, roomsInOrderAtom } from '../../state/home';
+import { aboutHomeSetting } from '../../core/guide/aboutHome';
+import { itemsByRoomAtom, roomsInOrderAtom, useSetting } from '../../state/home';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { ListScreen } from '../../ui/Screen';
@@ -18,7 +19,8 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigator();
   const rooms = useAtomValue(roomsInOrderAtom);
   const itemsByRoom = useAtomValue(itemsByRoomAtom);
-  const title = t('home.title');
+  const about = useSetting(aboutHomeSetting);
+  const title = about.name || t('home.title');
   if (itemsByRoom.size === 0 && rooms.length === 0) return <EmptyHome title={title} />;
 
   const countIn = (roomId: string | null): number => itemsByRoom.get(roomId)?.length ?? 0;
@@ -39,6 +41,13 @@ export function HomeScreen(): ReactNode {
       )}
       after={
         <>
+          {about.contacts.length > 0 ? (
+            <Button
+              kind="quiet"
+              label={t('home.whoToCall')}
+              onPress={() => navigation.navigate('AboutHome')}
+            />
+          ) : null}
           <Button
             kind="quiet"
             label={t('home.addMany')}

@@ -3,9 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { favouritesAtom } from '../../state/home';
-import { ButtonRow } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -22,7 +21,7 @@ export function QuickFinds(): ReactNode {
   const favourites = useAtomValue(favouritesAtom);
   return (
     <Section title={t('home.quickFinds')}>
-      <ButtonRow>
+      <View style={styles.grid}>
         {subjects.map((subject) => (
           <Tile
             key={subject}
@@ -40,7 +39,7 @@ export function QuickFinds(): ReactNode {
             onPress={() => navigation.navigate('ItemDetail', { itemId: id })}
           />
         ))}
-      </ButtonRow>
+      </View>
     </Section>
   );
 }
@@ -51,14 +50,19 @@ function Tile({
   accent,
   onPress,
 }: Look & { label: string; onPress(): void }): ReactNode {
-  const { ink, tint } = useTheme().accents[accent];
+  const { accents, stacked, scale } = useTheme();
+  const { ink, tint } = accents[accent];
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: tint, borderColor: ink }]}
+      style={[
+        styles.tile,
+        stacked && styles.wholeLine,
+        { backgroundColor: tint, borderColor: ink },
+      ]}
     >
-      <Icon icon={icon} colour={ink} />
+      {scale < 2.5 || label.length < 9 ? <Icon icon={icon} colour={ink} /> : null}
       <Text face="bold" colour={ink}>
         {label}
       </Text>
@@ -67,7 +71,10 @@ function Tile({
 }
 
 const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.snug },
+  wholeLine: { flexBasis: '100%' },
   tile: {
+    flexBasis: '40%',
     flexGrow: 1,
     minHeight: target.large,
     flexDirection: 'row',

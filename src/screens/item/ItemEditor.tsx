@@ -7,6 +7,7 @@ import {
   type ItemFields,
   type ItemTextField,
 } from '../../core/home/items';
+import type { Spot } from '../../core/home/roomViews';
 import type { Item, Photo } from '../../core/home/types';
 import { limits } from '../../core/limits';
 import { useStore } from '../../state/home';
@@ -16,15 +17,19 @@ import { Field, type FieldHandle } from '../../ui/Field';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
+import { lazyScreen } from '../app/lazyScreen';
 import { useLeaveQuestion } from '../app/useLeaveQuestion';
 import { CategoryPicker, categoryFor } from './CategoryPicker';
 import { CodeField } from './CodeField';
 import { EditorPhotos } from './EditorPhotos';
 import { PhotoButtons } from './PhotoButtons';
 import { RoomPicker } from './RoomPicker';
-import type { PinSpot } from './routes';
 import { useItemDraft } from './useItemDraft';
 import { useSaveItem, type SaveProblem } from './useSaveItem';
+import { WhereSuggestions } from './WhereSuggestions';
+
+// It needs the vocabulary, which the form does not wait for.
+const SameThingHint = lazyScreen(async () => (await import('./SameThingHint')).SameThingHint);
 
 type Props = {
   itemId: string;
@@ -32,7 +37,7 @@ type Props = {
   item?: Item;
   /** What a new item starts with. */
   start: Partial<ItemFields>;
-  pin?: PinSpot & { roomId: string };
+  pin?: Spot & { roomId: string };
   onSaved(): void;
   onSavedForAnother?(fields: ItemFields): void;
   onStartAgain(): void;
@@ -60,6 +65,7 @@ export function ItemEditor(props: Props): ReactNode {
   const hasCode = Boolean(typedCode ?? (code === undefined ? item?.hasCode : code));
   const chosenCategory = draft.changes.fields.category ?? start.category ?? item?.category;
   const latestPhotos = (): readonly Photo[] => draft.latest().fields.photos ?? base.photos;
+  const nameIsTyped = (): boolean => Boolean(draft.latest().fields.name ?? base.name);
 
   const textField = (name: ItemTextField): TextBinding => ({
     value: fields[name],
@@ -138,6 +144,7 @@ export function ItemEditor(props: Props): ReactNode {
         onAdding={(work) => (addingPhotos.current = work)}
         onPhoto={(photo) => {
           draft.change({ photos: [...latestPhotos(), photo] });
+          if (!nameIsTyped()) nameField.current?.focus();
           return draft.keep();
         }}
       />
@@ -149,6 +156,7 @@ export function ItemEditor(props: Props): ReactNode {
         enterKeyHint="next"
         onSubmitEditing={() => setTimeout(() => whereField.current?.focus())}
       />
+      {!item && draft.changes.fields.name ? <SameThingHint name={fields.name} /> : null}
       <Field
         {...textField('whereText')}
         ref={whereField}
@@ -156,6 +164,9 @@ export function ItemEditor(props: Props): ReactNode {
         hint={t('item.editor.whereHint')}
         lines={2}
       />
+      {draft.changes.fields.whereText?.trim() ? (
+        <WhereSuggestions typed={fields.whereText} onChoose={textField('whereText').onChangeText} />
+      ) : null}
       <RoomPicker roomId={fields.roomId} onChange={(roomId) => draft.change({ roomId })} />
       <Field {...textField('note')} label={t('item.editor.note')} lines={2} />
       <CodeField itemId={itemId} hasCode={hasCode} draft={draft} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Item } from '../../core/home/types';
+import { nameKey } from '../../core/text';
 import { clearOfHole, Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -11,8 +12,9 @@ export function WhereTag({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
   const place = usePlace(item).join(', ');
   const lines = item.lentTo ? [t('item.lentTo', { name: item.lentTo })] : [item.whereText, place];
-  const [answer = t('item.noWhere'), more] = lines.filter(Boolean);
-  return <AnswerTag answer={answer} more={more} />;
+  const [answer = t('item.noWhere'), more = ''] = lines.filter(Boolean);
+  const repeats = nameKey(answer).includes(nameKey(more));
+  return <AnswerTag answer={answer} more={repeats ? undefined : more} />;
 }
 
 export function AnswerTag({ answer, more }: { answer: string; more?: string }): ReactNode {

@@ -1,14 +1,13 @@
-import type { Category, Pin } from '../../core/home/types';
+import type { Spot } from '../../core/home/roomViews';
+import type { Category } from '../../core/home/types';
 import type { RouteTable } from '../route';
-
-export type PinSpot = Pick<Pin, 'viewId' | 'x' | 'y' | 'z'>;
 
 export type NewItemParams = {
   name?: string;
   category?: Category;
   roomId?: string | null;
   /** Saves a pin in that room with the item, then goes back instead of to the item. */
-  pin?: PinSpot;
+  pin?: Spot;
   /** Set by the editor itself, so that a reload finds the same draft. */
   draftId?: string;
 };

@@ -4,18 +4,18 @@ import { openCodes, sealCodes } from '../../core/codes/codes';
 import { keepDraft } from '../../core/home/drafts';
 import { saveItem, type ItemFields, type ItemInput } from '../../core/home/items';
 import { savePin } from '../../core/home/pins';
+import type { Spot } from '../../core/home/roomViews';
 import { ok, refuse, type Outcome } from '../../core/outcome';
 import { useStore } from '../../state/home';
 import type { problems } from '../../strings/common';
 import { useAsk } from '../../ui/sheets';
 import { useGate } from '../codes/useGate';
-import type { PinSpot } from './routes';
 import type { Changes } from './useItemDraft';
 import { useMoveQuestion } from './useMoveQuestion';
 
 export type SaveProblem = keyof typeof problems | 'cancelled';
 
-type Saving = { itemId: string; changes: Changes; pin?: PinSpot & { roomId: string } };
+type Saving = { itemId: string; changes: Changes; pin?: Spot & { roomId: string } };
 
 const textFields = ['name', 'whereText', 'note', 'alsoCalled'] as const;
 

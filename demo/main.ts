@@ -1,0 +1,4 @@
+import { fillSampleHome } from './sampleHome';
+import { startFilled } from './startFilled';
+
+void startFilled(fillSampleHome);
