@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Item } from '../../core/home/types';
+import { hasReminder } from '../../core/upkeep/due';
+import { Section } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { CheckButtons } from './CheckButtons';
+import { EarlierPlaces } from './EarlierPlaces';
+import { MoreButton } from './MoreButton';
+import { ReminderCard } from './ReminderCard';
+import { useWholePlace } from './useWholePlace';
+
+/** The part of Item detail that keeps the record true. A new item shows three buttons. */
+export function ItemUpkeep({ item }: { item: Item }): ReactNode {
+  const { t } = useTranslation();
+  const place = useWholePlace(item);
+  return (
+    <>
+      {hasReminder(item) ? (
+        <Section title={t('upkeep.reminder.title')}>
+          <ReminderCard item={item} />
+        </Section>
+      ) : null}
+      <EarlierPlaces item={item} />
+      <Section>
+        {item.lentTo && place ? <Text>{t('upkeep.usualPlace', { place })}</Text> : null}
+        <CheckButtons item={item} />
+        <MoreButton item={item} />
+      </Section>
+    </>
+  );
+}
