@@ -4,4 +4,6 @@ export type TipsRoutes = {
   Tips: undefined;
 };
 
-export const tipsRoutes: Partial<RouteTable<TipsRoutes>> = {};
+export const tipsRoutes: RouteTable<TipsRoutes> = {
+  Tips: { path: 'tips', load: async () => (await import('./TipsScreen')).TipsScreen },
+};
