@@ -1,6 +1,8 @@
 import { join } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { drawIcons, icons } from './web/icons.mts';
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
@@ -8,17 +10,46 @@ export default defineConfig({
   root: join(import.meta.dirname, 'web'),
   // Relative addresses let the same files work from any folder of any static host.
   base: './',
-  plugins: [react()],
+  plugins: [
+    react(),
+    drawIcons(),
+    VitePWA({
+      injectRegister: false,
+      manifest: {
+        name: 'Home Guide',
+        short_name: 'Home Guide',
+        description: 'Remembers where things are in your home.',
+        background_color: '#FAF4E8',
+        theme_color: '#FAF4E8',
+        icons: icons.map(({ src, side, purpose }) => ({
+          src,
+          sizes: `${side}x${side}`,
+          type: 'image/png',
+          purpose,
+        })),
+      },
+      workbox: {
+        globPatterns: ['**/*'],
+        maximumFileSizeToCacheInBytes: 20_000_000,
+        ignoreURLParametersMatching: [/./],
+        navigateFallback: null,
+        clientsClaim: true,
+        inlineWorkboxRuntime: true,
+      },
+    }),
+  ],
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: [...extensions.map((extension) => `.web${extension}`), ...extensions, '.json'],
   },
   define: { __DEV__: 'false', global: 'globalThis' },
-  worker: { format: 'es' },
+  // The HEIC decoder names these for when it runs in Node.
+  worker: { format: 'es', rolldownOptions: { external: ['fs', 'path', 'crypto'] } },
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
     assetsInlineLimit: 0,
+    rolldownOptions: { checks: { bundlerTimings: false } },
     reportCompressedSize: false,
     // What loads at start-up has its own budget, in the browser tests.
     chunkSizeWarningLimit: Infinity,

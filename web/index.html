@@ -16,11 +16,17 @@
     <meta name="theme-color" content="#FAF4E8" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#191511" media="(prefers-color-scheme: dark)" />
     <title>Home Guide</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="../assets/icon.svg" />
+    <link rel="apple-touch-icon" href="icon-192.png" vite-ignore />
     <link rel="stylesheet" href="./page.css" />
     <script type="module" src="../index.web.ts"></script>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <main id="not-started">
+        Home Guide has not started yet. Check your connection, then reload this page. If that does
+        not help, turn on JavaScript or try a newer browser.
+      </main>
+    </div>
   </body>
 </html>

@@ -7,6 +7,7 @@ const handoverTries = 50;
 const handoverPause = 100;
 
 let database: Sqlite;
+let opening: Promise<void> | undefined;
 let ranOutOfSpace = false;
 
 // SQLite reports every failed write as "disk I/O error"; only its log sees the browser's reason.
@@ -69,8 +70,14 @@ function query(sql: string, parameters: readonly SqlValue[] = []): Record<string
 }
 
 const api = {
-  async open(storeName: string): Promise<void> {
-    database ??= new (await openPool(storeName)).OpfsSAHPoolDb('/home.sqlite');
+  open(storeName: string): Promise<void> {
+    opening ??= openPool(storeName)
+      .then((pool) => void (database = new pool.OpfsSAHPoolDb('/home.sqlite')))
+      .catch((error: unknown) => {
+        opening = undefined;
+        throw error;
+      });
+    return opening;
   },
   query,
   transaction(statements: readonly Statement[]): void {
