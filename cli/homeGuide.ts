@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 // The `home-guide` command.
 import { join } from 'node:path';
 import { version } from '../package.json';
