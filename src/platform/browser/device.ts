@@ -1,6 +1,7 @@
 import type { Device } from '../../core/device';
 import { systemClock } from '../../core/systemClock';
 import { clipboard } from './clipboard';
+import { cloud } from './cloud';
 import { openDatabase } from './database';
 import { documents } from './documents';
 import { files } from './files';
@@ -21,7 +22,7 @@ export const browserDevice: Device = {
   screenLock: null,
   clipboard,
   typesetter,
-  cloud: null,
+  cloud,
   connection,
   scanner: null,
   tipStore: null,
