@@ -62,7 +62,7 @@ export const settings = {
       },
       phoneBackup: {
         title: 'Your phone’s own backup',
-        text: 'Your phone’s own backup, or a move to a new phone, may copy what you saved here. Codes stay scrambled there too.',
+        text: 'Your phone’s own backup, or a move to a new phone, may copy what you saved here. Codes stay scrambled there too. On Android its cloud backup leaves out your photos, so turn on our backup as well.',
       },
       browser: {
         title: 'This browser holds your home',

@@ -39,6 +39,9 @@ const forSecrets: TextInputProps = {
   spellCheck: false,
   autoComplete: 'one-time-code',
   importantForAutofill: 'no',
+  // The only iPhone keyboard that leaves ' and -- as typed.
+  keyboardType: 'ascii-capable',
+  smartInsertDelete: false,
 };
 
 export function Field(props: Props): ReactNode {

@@ -1,6 +1,7 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, type ParamListBase } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { use, useEffect, useRef, type ReactNode, type Ref, type RefObject } from 'react';
+import { use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FlatList,
@@ -17,6 +18,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { columnWidth, radius, space, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useFieldInView } from './useFieldInView';
 
 type FrameProps = {
   title: string;
@@ -30,16 +32,19 @@ type FrameProps = {
 type ScreenProps = FrameProps & {
   /** Turn it off while a finger is dragging something on the page. */
   scrollEnabled?: boolean;
-  scrollRef?: Ref<ScrollViewInstance>;
+  scrollRef?: RefObject<ScrollViewInstance | null>;
 };
 
 /** A scrolling page under its title, with Back where there is somewhere to go back to. */
 export function Screen({ children, scrollEnabled, scrollRef, ...frame }: ScreenProps): ReactNode {
   const heading = useRef<HostInstance>(null);
+  const ownScroll = useRef<ScrollViewInstance>(null);
+  const scroll = scrollRef ?? ownScroll;
+  useFieldInView(() => scroll.current);
   return (
     <Frame {...frame} heading={heading}>
       <ScrollView
-        ref={scrollRef}
+        ref={scroll}
         scrollEnabled={scrollEnabled}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.spaced]}
@@ -102,10 +107,16 @@ function Frame({ footer, keepsFocus, heading, children }: FrameProps & Heading):
   const isTab = navigation?.getState()?.type === 'tab';
 
   useEffect(() => {
-    if (!keepsFocus) moveFocusTo(heading.current);
-    return navigation?.addListener('focus', () => {
-      if (lastPressed.current || !keepsFocus) moveFocusTo(lastPressed.current ?? heading.current);
-    });
+    const focus = (): void =>
+      moveFocusTo(lastPressed.current ?? (keepsFocus ? null : heading.current));
+    focus();
+    const stack = navigation as NativeStackNavigationProp<ParamListBase> | undefined;
+    const stops = [
+      stack?.addListener('focus', focus),
+      // A phone's screen reader picks its own first element when the slide ends.
+      stack?.addListener('transitionEnd', ({ data }) => data.closing || focus()),
+    ];
+    return () => stops.forEach((stop) => stop?.());
   }, [navigation, heading, keepsFocus]);
 
   return (

@@ -7,6 +7,7 @@ import {
   StyleSheet,
   View,
   type HostInstance,
+  type ScrollViewInstance,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
@@ -14,6 +15,7 @@ import { flowing } from './direction';
 import { focusableByScript, LastPressedContext, moveFocusTo } from './focus';
 import { Text } from './Text';
 import { columnWidth, radius, space, useTheme } from './theme';
+import { useFieldInView } from './useFieldInView';
 
 type Props = {
   title: string;
@@ -30,6 +32,8 @@ export function Sheet({ title, cancelLabel, keepsFocus, onCancel, children }: Pr
   const { colours } = useTheme();
   const insets = useSafeAreaInsets();
   const heading = useRef<HostInstance>(null);
+  const scroll = useRef<ScrollViewInstance>(null);
+  useFieldInView(() => scroll.current);
   const focusHeading = (): void => (keepsFocus ? undefined : moveFocusTo(heading.current));
   useEffect(focusHeading, [title, keepsFocus]);
 
@@ -48,10 +52,20 @@ export function Sheet({ title, cancelLabel, keepsFocus, onCancel, children }: Pr
           {...flowing(t('common.direction'))}
           behavior="padding"
           onAccessibilityEscape={onCancel}
-          style={[styles.scrim, { backgroundColor: colours.scrim, paddingTop: insets.top }]}
+          style={[
+            styles.scrim,
+            keepsFocus && styles.clearOfKeyboard,
+            { backgroundColor: colours.scrim, paddingTop: insets.top },
+          ]}
         >
-          <View style={[styles.sheet, { backgroundColor: colours.page }]}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <View
+            style={[styles.sheet, keepsFocus && styles.floating, { backgroundColor: colours.page }]}
+          >
+            <ScrollView
+              ref={scroll}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               <Text kind="heading" ref={heading} {...focusableByScript}>
                 {title}
               </Text>
@@ -74,6 +88,9 @@ export function Sheet({ title, cancelLabel, keepsFocus, onCancel, children }: Pr
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  // Android may never tell a modal of its keyboard, so a sheet that opens on a field goes on top.
+  clearOfKeyboard: { justifyContent: 'flex-start' },
+  floating: { borderRadius: radius },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -9,7 +9,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button, type ButtonKind } from './Button';
 import { LastPressedContext, moveFocusTo } from './focus';
 import { Sheet } from './Sheet';
@@ -46,6 +46,8 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
   const show = useCallback<ShowSheet>(
     ({ content, ...words }) =>
       new Promise((resolve) => {
+        // A sheet hears of the keyboard only when it next opens.
+        Keyboard.dismiss();
         const key = sheetCount++;
         const close: Parameters<typeof content>[0] = (answer) => {
           setOpen((sheets) => sheets.filter((sheet) => sheet.key !== key));

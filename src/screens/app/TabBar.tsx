@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
+import { tabRole } from '../../ui/tabRole';
 import { Text } from '../../ui/Text';
 import { columnWidth, fontSizeOf, space, target, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -39,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={tabRole}
               aria-selected={selected}
               aria-label={t(`common.tabs.${name}`)}
               onPress={() => navigation.navigate(name)}

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { tidyUp } from '../../core/home/tidyUp';
+import { finishPendingTips } from '../../core/tips/tips';
 import { useStore } from '../../state/home';
 
 /** Long enough for the first screen, and the first thing looked up, to have the device alone. */
@@ -11,7 +12,10 @@ export function useStartUpWork(): void {
   useEffect(() => {
     // Before any screen can start a new export.
     void store.device.files.remove('cache/exports').catch(() => undefined);
-    return store.device.clock.after(quietMilliseconds, () => void tidyUp(store));
+    return store.device.clock.after(quietMilliseconds, () => {
+      void tidyUp(store);
+      void finishPendingTips(store);
+    });
   }, [store]);
 
   useEffect(() => {

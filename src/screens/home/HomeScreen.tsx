@@ -9,6 +9,8 @@ import { Row } from '../../ui/Row';
 import { ListScreen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useNavigator } from '../routes';
+import { ChecklistOffer } from '../setup/ChecklistOffer';
+import { DueNotice } from '../upkeep/DueNotice';
 import { EmptyHome } from './EmptyHome';
 import { QuickFinds } from './QuickFinds';
 import { SearchButton } from './SearchButton';
@@ -75,6 +77,8 @@ export function HomeScreen(): ReactNode {
         <Button label={t('home.addRoom')} onPress={() => navigation.navigate('AddRoom')} />
       </ButtonRow>
       <UnfinishedItem />
+      <ChecklistOffer />
+      <DueNotice />
       <Text kind="heading">{t('home.rooms')}</Text>
     </ListScreen>
   );

@@ -22,6 +22,8 @@ import { GoneScreen } from '../app/GoneScreen';
 import { useProblem } from '../app/useProblem';
 import { ItemCode } from '../codes/ItemCode';
 import { useNavigator, type PropsOf } from '../routes';
+import { ItemContents } from '../upkeep/ItemContents';
+import { ItemUpkeep } from '../upkeep/ItemUpkeep';
 import { StoredPhoto } from './StoredPhoto';
 import { WhereTag } from './WhereTag';
 
@@ -45,9 +47,11 @@ export function ItemDetail({ item }: { item: Item }): ReactNode {
         </Section>
       ) : null}
       {item.hasCode ? <ItemCode itemId={item.id} /> : null}
+      <ItemContents item={item} />
       {item.alsoCalled ? (
         <Text tone="inkSoft">{t('item.alsoCalledLine', { names: item.alsoCalled })}</Text>
       ) : null}
+      <ItemUpkeep item={item} />
       <Section>
         <Button
           kind="filled"

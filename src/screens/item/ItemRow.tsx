@@ -10,7 +10,7 @@ import type { OnPress } from '../../ui/Touchable';
 import { useNavigator } from '../routes';
 import { categoryLook } from './categoryLook';
 import { StoredPhoto } from './StoredPhoto';
-import { usePlace } from './usePlace';
+import { useBorrower, usePlace } from './usePlace';
 
 type Props = {
   item: Item;
@@ -33,7 +33,8 @@ export function ItemRow(props: Props): ReactNode {
   const navigation = useNavigator();
   const wholePlace = usePlace(item);
   const place = (hidesRoom && item.roomId ? wholePlace.slice(0, -1) : wholePlace).join(', ');
-  const where = item.lentTo ? t('item.lentTo', { name: item.lentTo }) : item.whereText;
+  const borrower = useBorrower(item);
+  const where = borrower ? t('item.lentTo', { name: borrower }) : item.whereText;
 
   return (
     <Row

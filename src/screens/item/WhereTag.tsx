@@ -5,13 +5,14 @@ import { nameKey } from '../../core/text';
 import { clearOfHole, Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { usePlace } from './usePlace';
+import { useBorrower, usePlace } from './usePlace';
 
 /** The answer to "where is it?": the most exact line first, in the largest type. */
 export function WhereTag({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
   const place = usePlace(item).join(', ');
-  const lines = item.lentTo ? [t('item.lentTo', { name: item.lentTo })] : [item.whereText, place];
+  const borrower = useBorrower(item);
+  const lines = borrower ? [t('item.lentTo', { name: borrower })] : [item.whereText, place];
   const [answer = t('item.noWhere'), more = ''] = lines.filter(Boolean);
   const repeats = nameKey(answer).includes(nameKey(more));
   return <AnswerTag answer={answer} more={repeats ? undefined : more} />;

@@ -9,3 +9,8 @@ export function usePlace(item: Item): string[] {
   const containers = useContainers(item).map(({ name }) => t('item.inside', { name }));
   return room ? [...containers, room.name] : containers;
 }
+
+/** Who has an item, or the container that it is in. Empty if it is at home. */
+export function useBorrower(item: Item): string {
+  return [item, ...useContainers(item)].find(({ lentTo }) => lentTo)?.lentTo ?? '';
+}

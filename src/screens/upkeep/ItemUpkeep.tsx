@@ -4,6 +4,7 @@ import type { Item } from '../../core/home/types';
 import { hasReminder } from '../../core/upkeep/due';
 import { Section } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { useBorrower } from '../item/usePlace';
 import { CheckButtons } from './CheckButtons';
 import { EarlierPlaces } from './EarlierPlaces';
 import { MoreButton } from './MoreButton';
@@ -13,6 +14,7 @@ import { useWholePlace } from './useWholePlace';
 /** The part of Item detail that keeps the record true. A new item shows three buttons. */
 export function ItemUpkeep({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
+  const isLent = useBorrower(item) !== '';
   const place = useWholePlace(item);
   return (
     <>
@@ -23,7 +25,7 @@ export function ItemUpkeep({ item }: { item: Item }): ReactNode {
       ) : null}
       <EarlierPlaces item={item} />
       <Section>
-        {item.lentTo && place ? <Text>{t('upkeep.usualPlace', { place })}</Text> : null}
+        {isLent && place ? <Text>{t('upkeep.usualPlace', { place })}</Text> : null}
         <CheckButtons item={item} />
         <MoreButton item={item} />
       </Section>

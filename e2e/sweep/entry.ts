@@ -1,0 +1,35 @@
+// The app for the sweep. Flags in the address choose its home, its language and its troubles.
+import { fillSampleHome } from '../../demo/sampleHome';
+import { startFilled } from '../../demo/startFilled';
+import { ok, refuse } from '../../src/core/outcome';
+import { browserDevice } from '../../src/platform/browser/device';
+import { stackRoutes, tabRoutes } from '../../src/screens/routes';
+import { en } from '../../src/strings/en';
+import { addLongestTexts } from './longestTexts';
+import { makePseudoLocale } from './pseudoLocale';
+
+const flags = new URLSearchParams(location.search);
+window.routeNames = Object.keys({ ...tabRoutes, ...stackRoutes });
+
+if (flags.has('pseudo')) makePseudoLocale(en);
+
+// What only a phone has, so that its screens can be seen too.
+browserDevice.scanner = { scan: async () => refuse('lostTracking') };
+browserDevice.tipStore = {
+  products: async (ids) => ok(ids.map((id, index) => ({ id, price: `$${index + 1}.99` }))),
+  buy: async () => 'pending',
+  finishPending: async () => ok({ paid: [], stillPending: false }),
+};
+browserDevice.photos.pick = ((pick) => async (source, limit) =>
+  source === 'camera' ? refuse('cameraDenied') : pick(source, limit))(browserDevice.photos.pick);
+
+if (flags.has('crashes')) {
+  browserDevice.documents.pick = () => Promise.reject(new Error('A planned crash'));
+}
+if (flags.has('unopenable')) browserDevice.openDatabase = () => Promise.reject(new Error());
+
+void startFilled(async (store) => {
+  if (flags.has('empty')) return;
+  await fillSampleHome(store);
+  await addLongestTexts(store);
+});
