@@ -6,6 +6,7 @@ const esmPackages = [
   '@react-navigation',
   '@noble',
   '@scure',
+  '@zip\\.js',
   'hucre',
   'iconv-lite',
   'lucide-react-native',

@@ -33,7 +33,9 @@ export async function setAsideSecretIds(store: HomeStore): Promise<string[]> {
   return [...ids].filter((id) => id !== store.setting(secretIdSetting));
 }
 
+/** Whoever resets the PIN has shown these words at most, so other secrets need theirs again. */
 function forgetPin(edit: Edit): void {
+  setSecretsAside(edit);
   if (readSetting(edit.home, gateSetting)?.kind === 'pin') writeSetting(edit, gateSetting, null);
 }
 
@@ -75,7 +77,6 @@ export async function recoverOldCodes(
 export function startNewSecret(store: HomeStore): Promise<Outcome<void, WriteProblem>> {
   return store.change(async (edit) => {
     forgetPin(edit);
-    setSecretsAside(edit);
     return adoptSecret(store, edit, await newSecret());
   });
 }

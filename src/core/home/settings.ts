@@ -12,7 +12,8 @@ export type Setting<Value> = {
 
 export function readSetting<Value>(home: Pick<Home, 'settings'>, setting: Setting<Value>): Value {
   const stored = home.settings.get(setting.id);
-  return stored ? (stored.value as Value) : setting.fallback;
+  // A setting that came in a backup must not pose as one of this device's, such as the gate.
+  return stored?.scope === setting.scope ? (stored.value as Value) : setting.fallback;
 }
 
 export function writeSetting<Value>(edit: Edit, setting: Setting<Value>, value: Value): void {
