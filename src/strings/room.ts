@@ -74,9 +74,9 @@ export const room = {
     tiltDown: 'Tilt down',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
-    fromAbove: 'From above',
-    reset: 'Reset view',
-    fullScreen: 'Full screen',
+    fromAbove: 'Top view',
+    reset: 'Reset',
+    fullScreen: 'Enlarge',
     scanMissing: 'This 3D model could not be opened. Scan the room again, or restore a backup.',
   },
   pin: {
@@ -91,7 +91,6 @@ export const room = {
     moveHint: 'Tap the new spot for {{name}}.',
     withButtons: 'Place it with buttons',
     startQuestion: 'Where should the pin start?',
-    nudge: 'Move the pin',
     direction: { left: 'Left', right: 'Right', up: 'Up', down: 'Down' },
     nudgeSpoken: {
       left: 'Move pin left',

@@ -18,6 +18,7 @@ import {
   type Motion,
   type Sample,
 } from './motion';
+import { edgesOf } from './polygons';
 import { between, flatDistance, sum, type Flat } from './vectors';
 
 const mostWalls = 40;
@@ -53,8 +54,10 @@ type Fit = { motion: Motion; found: Match[]; overlap: number };
 export function alignScans(from: RoomScan, to: RoomScan): Outcome<Motion, 'poorFit' | 'ambiguous'> {
   const fits = fitsOf(from, to);
   const bestOverlap = Math.max(...fits.map(({ overlap }) => overlap));
+  // Two scans that missed different walls of a plain room overlap best the wrong way round.
+  const doubt = closeOverlap + Math.max(missedShare(from), missedShare(to));
   const [best, rival] = fits
-    .filter(({ overlap }) => overlap >= bestOverlap - closeOverlap)
+    .filter(({ overlap }) => overlap >= bestOverlap - doubt)
     .map((fit) => ({ ...fit, evidence: evidenceFor(fit.motion, from, to) }))
     .sort((a, b) => b.evidence - a.evidence);
   if (!best || best.overlap < leastOverlap) return refuse('poorFit');
@@ -67,6 +70,12 @@ export function alignScans(from: RoomScan, to: RoomScan): Outcome<Motion, 'poorF
   if (rival && best.evidence - rival.evidence < fixedWeight) return refuse('ambiguous');
   if (crossWall(best.found) < leastCrossWall) return refuse('ambiguous');
   return ok({ ...best.motion, y: floorLevel(to) - floorLevel(from) });
+}
+
+/** The floor's edge that has no wall, as a share of the walls that there are. */
+function missedShare({ walls, floors }: RoomScan): number {
+  const edge = sum(floors.flatMap(edgesOf), ([a, b]) => flatDistance(a, b));
+  return Math.max(0, edge / sum(walls, ({ width }) => width) - 1);
 }
 
 /** Every distinct way in which the walls fit well. */

@@ -1,6 +1,7 @@
 // Puts a spot in a room into the parts of a sentence, for someone who cannot see the model.
 import {
   flatGap,
+  floorBeside,
   floorLevel,
   frontOf,
   gapTo,
@@ -13,7 +14,7 @@ import {
   type GapKind,
   type RoomScan,
 } from './elements';
-import { least, middleOf, moved, type Vec } from './vectors';
+import { between, least, middleOf, moved, type Vec } from './vectors';
 
 export type LandmarkKind = FurnitureKind | GapKind;
 
@@ -32,7 +33,14 @@ const nextTo = 0.7;
 const near = 2.5;
 
 export function describeSpot(scan: RoomScan, spot: Vec): Description {
-  const landmarks = [...scan.furniture, ...scan.gaps];
+  const partitions = scan.walls.filter(
+    (wall) => flatGap(wall, spot) < near && Object.values(floorBeside(scan, wall)).every(Boolean),
+  );
+  const landmarks = [...scan.furniture, ...scan.gaps].filter(
+    (landmark) =>
+      flatGap(landmark, spot) < near &&
+      !partitions.some((wall) => isBetween(wall, spot, landmark.centre)),
+  );
   const height = spot.y - floorLevel(scan);
   const wallGap = Math.min(...scan.walls.map((wall) => gapTo(wall, spot)));
   const floorGap = Math.min(
@@ -58,6 +66,14 @@ export function describeSpot(scan: RoomScan, spot: Vec): Description {
       landmarks.filter(({ kind }) => kind !== holder?.kind),
     ),
   };
+}
+
+/** The bed in the next room is no help in finding a spot in this one. */
+function isBetween(wall: Element, spot: Vec, thing: Vec): boolean {
+  const [a, b] = [toLocal(wall, spot), toLocal(wall, thing)];
+  // A door, or a spot on one, belongs to both sides.
+  if (a.z * b.z >= 0 || Math.min(Math.abs(a.z), Math.abs(b.z)) < 0.03) return false;
+  return Math.abs(between(a, b, a.z / (a.z - b.z)).x) < wall.width / 2;
 }
 
 function gapInWall(gap: Element, spot: Vec): number {

@@ -1,6 +1,6 @@
 // A scanned room, and the measurements that all other scan code takes of it.
-import { flatArea } from './polygons';
-import { rangeOf, sum, type Flat, type Vec } from './vectors';
+import { contains, flatArea } from './polygons';
+import { rangeOf, sum, up, type Flat, type Vec } from './vectors';
 
 /** RoomPlan's categories, and `furniture` for any that it adds later. */
 export const furnitureKinds = [
@@ -103,6 +103,17 @@ export function longestWalls({ walls }: Pick<RoomScan, 'walls'>, count: number):
 
 export function floorLevel(scan: RoomScan): number {
   return scan.floors[0]?.[0]?.y ?? rangeOf(scan.walls.map((wall) => endsOf(wall)[0].y)).min;
+}
+
+/** A partition has floor on both sides, and an outside wall on one. */
+export function floorBeside(
+  { floors }: RoomScan,
+  wall: Element,
+): { front: boolean; back: boolean } {
+  const isFloor = (point: Vec): boolean => floors.some((floor) => contains(floor, up, point));
+  const hasFloorAt = (z: number): boolean =>
+    [-0.3, 0, 0.3].filter((x) => isFloor(toWorld(wall, x * wall.width, 0, z))).length > 1;
+  return { front: hasFloorAt(0.2), back: hasFloorAt(-0.2) };
 }
 
 export function floorArea({ floors }: RoomScan): number {

@@ -30,6 +30,11 @@ export function labelsOf(
     );
 
   const labels: Label[] = [];
+  // One "Cabinet" does for a row of them.
+  const isRepeat = (text: string, { x, y }: ScreenPoint): boolean =>
+    labels.some(
+      (label) => label.text === text && Math.hypot(label.x - x, label.y - y) < fontSize * 7,
+    );
   const largestFirst = [...view.model.scan.furniture].sort((a, b) => prominence(b) - prominence(a));
   for (const element of largestFirst.slice(0, mostTried)) {
     const text = nameOf(element.kind);
@@ -37,7 +42,7 @@ export function labelsOf(
     for (const share of [0.15, 0.45, -0.2]) {
       const at = project(view, toWorld(element, 0, element.height * share, 0));
       const box = { x: at.x, y: at.y, width: size.width, height: size.height };
-      if (!isFree(box) || surfaceAt(view, at)?.element !== element) continue;
+      if (!isFree(box) || isRepeat(text, at) || surfaceAt(view, at)?.element !== element) continue;
       boxes.push(box);
       labels.push({ ...at, text });
       break;

@@ -12,8 +12,12 @@ export type Hit = { point: Vec; normal: Vec; element: Element | null };
 
 export type Direction = 'left' | 'right' | 'up' | 'down';
 
-/** A pin this near a surface, in metres, is on it: a rescan moves surfaces a little. */
-const onSurface = 0.12;
+/**
+ * A rescan moves surfaces a little, so a pin may float or sink by this many metres and still be
+ * on one. It must sink less than a partition is thick, or it would show on both sides.
+ */
+const mostFloat = 0.25;
+const mostSunk = 0.06;
 const nudgeMetres = 0.1;
 
 export function surfaceAt(view: View, at: ScreenPoint): Hit | null {
@@ -38,21 +42,29 @@ export function surfaceAt(view: View, at: ScreenPoint): Hit | null {
 
 /** Whether the surface that a point stands on shows: it is neither covered nor cut away. */
 export function isOnShow(view: View, point: Vec): boolean {
+  return sightOf(view, point).surface !== null;
+}
+
+function sightOf(view: View, point: Vec): { surface: Hit | null; isCovered: boolean } {
   const hit = surfaceAt(view, project(view, point));
-  return hit !== null && distance(hit.point, point) < onSurface * 2;
+  if (!hit) return { surface: null, isCovered: false };
+  const isCovered = dot(minus(hit.point, point), hit.normal) > mostSunk;
+  return { surface: !isCovered && distance(hit.point, point) < mostFloat ? hit : null, isCovered };
 }
 
 /** A close view of a point, squarely on its surface if it has one, with nothing in the way. */
 export function cameraShowing(model: Model, point: Vec): Camera {
   const cameras = camerasAround(model, point).map((camera) => {
     const view = viewOf(model, camera, { width: 1, height: 1 });
-    const hit = surfaceAt(view, project(view, point));
-    const nearer = hit ? dot(minus(hit.point, point), view.toEye) : -Infinity;
-    const isOnSurface = hit && Math.abs(nearer) < onSurface && dot(hit.normal, view.toEye) > 0.5;
-    return { camera, isOnSurface, isClear: nearer < onSurface };
+    const { surface, isCovered } = sightOf(view, point);
+    const isFacing =
+      surface &&
+      distance(surface.point, point) < 2 * mostSunk &&
+      dot(surface.normal, view.toEye) > 0.5;
+    return { camera, isFacing, isCovered };
   });
   const best =
-    cameras.find(({ isOnSurface }) => isOnSurface) ?? cameras.find(({ isClear }) => isClear);
+    cameras.find(({ isFacing }) => isFacing) ?? cameras.find(({ isCovered }) => !isCovered);
   return best?.camera ?? { ...startCamera(model), focus: point };
 }
 

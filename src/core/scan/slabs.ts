@@ -4,14 +4,14 @@ import { groupBy } from '../groupBy';
 import {
   endsOf,
   flatGap,
+  floorBeside,
   isSolid,
   toWorld,
   type Element,
   type GapKind,
   type RoomScan,
 } from './elements';
-import { contains } from './polygons';
-import { flatDistance, least, up, type Flat, type Vec } from './vectors';
+import { flatDistance, least, type Flat } from './vectors';
 
 export type Side = 'front' | 'back';
 
@@ -60,11 +60,8 @@ function wallOf(gap: Element, walls: readonly Element[]): Element | undefined {
   });
 }
 
-function slabOf(wall: Element<'wall'>, gaps: Slab['gaps'], { floors }: RoomScan): Slab {
-  const isFloor = (point: Vec): boolean => floors.some((floor) => contains(floor, up, point));
-  const hasFloorAt = (z: number): boolean =>
-    [-0.3, 0, 0.3].filter((x) => isFloor(toWorld(wall, x * wall.width, 0, z))).length > 1;
-  const hasFloor = { front: hasFloorAt(0.2), back: hasFloorAt(-0.2) };
+function slabOf(wall: Element<'wall'>, gaps: Slab['gaps'], scan: RoomScan): Slab {
+  const hasFloor = floorBeside(scan, wall);
   // An outside wall grows outwards, so that its inner face stays where it was measured.
   const z =
     hasFloor.front === hasFloor.back

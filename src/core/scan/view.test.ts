@@ -113,6 +113,29 @@ test('any spot that can be tapped can be shown again', () => {
   );
 });
 
+test.each([1, -1])('a pin on side %d of a partition shows only from that side', (side) => {
+  const model = buildModel(
+    scanOf(
+      syntheticScan(
+        boxPlan(6, 4, {
+          partitions: [
+            [
+              [0, 2],
+              [6, 2],
+            ],
+          ],
+        }),
+      ),
+    ),
+  );
+  const spot = { x: 3, y: 1.5, z: 2 + side * 0.04 };
+  const camera = cameraShowing(model, spot);
+  expect(Math.sign(viewOf(model, camera, size).toEye.z)).toBe(side);
+  expect(isOnShow(viewOf(model, { ...camera, turn: camera.turn + Math.PI }, size), spot)).toBe(
+    false,
+  );
+});
+
 test('zooming all the way out shows the whole room again', () => {
   const close = cameraShowing(kitchen, { x: 0, y: 1, z: 1 });
   expect(zoomed(kitchen, close, 0.01)).toMatchObject({ zoom: 1, focus: kitchen.centre });
@@ -145,6 +168,25 @@ test.each([
   [[5.46, 1, 1.9], { on: 'side', of: 'door' }, { relation: 'near', kind: 'refrigerator' }],
 ] as const)('describes the spot at %j', ([x, y, z], place, neighbour) => {
   expect(describeSpot(kitchen.scan, { x, y, z })).toEqual({ place, neighbour });
+});
+
+test('a thing behind a partition is no neighbour', () => {
+  const furniture = [{ kind: 'bed', at: [3.1, 1], size: [1, 0.6, 2], faces: 'west' }] as const;
+  const scan = scanOf(
+    syntheticScan(
+      boxPlan(5, 3, {
+        furniture,
+        partitions: [
+          [
+            [2, 0],
+            [2, 3],
+          ],
+        ],
+      }),
+    ),
+  );
+  expect(describeSpot(scan, { x: 1.96, y: 0.3, z: 1 }).neighbour).toBeNull();
+  expect(describeSpot(scan, { x: 2.04, y: 0.3, z: 1 }).neighbour?.kind).toBe('bed');
 });
 
 test('even a bare room has spots to start a pin from', () => {

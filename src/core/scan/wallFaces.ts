@@ -8,6 +8,8 @@ import { wallShape, type Hole, type Point } from './wallShape';
 
 /** What is left of a wall that is cut away, in metres. */
 const stubHeight = 0.16;
+/** Real walls have a handful. One with more is drawn as a rectangle, to bound the work. */
+const mostCorners = 100;
 
 type GapHole = Hole & { gap: Element<GapKind> };
 
@@ -18,7 +20,8 @@ export function wallFaces(slab: Slab, index: number): Face[] {
   const whole = { left: -x, right: x, bottom: -y, top: y };
   const stub = { ...whole, top: Math.min(y, stubHeight - y) };
   const holes = slab.gaps.map((gap) => holeOf(gap, wall));
-  const outline = wall.outline.length > 2 ? wall.outline : cornersOf(whole);
+  const isShaped = wall.outline.length > 2 && wall.outline.length <= mostCorners;
+  const outline = isShaped ? wall.outline : cornersOf(whole);
   const standing: Owner = { element: wall, wall: index, whenCut: false };
   const cut: Owner = { ...standing, whenCut: true };
   return [

@@ -12,6 +12,7 @@ import { GoneScreen } from '../app/GoneScreen';
 import { useProblem } from '../app/useProblem';
 import { useMoveQuestion } from '../item/useMoveQuestion';
 import { useNavigator, type PropsOf } from '../routes';
+import { ItemChooser } from '../search/ItemChooser';
 import { useRoomPins } from './useRoomPins';
 import { RoomViewer } from './viewer/RoomViewer';
 
@@ -44,10 +45,7 @@ export function PinPlacerScreen({ route }: PropsOf<'PinPlacer'>): ReactNode {
   async function chooseItem(at: Spot): Promise<void> {
     const item = await show<Item>({
       title: t('room.pin.itemQuestion'),
-      content: (close) =>
-        [...store.home.items.values()].map((each) => (
-          <Button key={each.id} label={each.name} onPress={() => close(each)} />
-        )),
+      content: (close) => <ItemChooser onChoose={close} />,
     });
     if (!item || !(await confirmMove([item.id], roomId))) return;
     // A pin that waits on an old scan is the one being placed again.
@@ -65,36 +63,33 @@ export function PinPlacerScreen({ route }: PropsOf<'PinPlacer'>): ReactNode {
       title={t('room.pin.place')}
       scrollEnabled={!isHeld}
       footer={
-        spot ? (
-          <>
-            <Notice message={problem} />
-            <ButtonRow>
-              <Button
-                kind="filled"
-                label={t('room.pin.chooseItem')}
-                onPress={() => chooseItem(spot)}
-              />
+        <>
+          <Notice message={problem} />
+          <Notice
+            kind="done"
+            message={
+              placed && t('room.pin.placed', { number: placed.number, name: placed.itemName })
+            }
+          />
+          <ButtonRow>
+            {/* One button in both roles, so that it keeps the focus when its sheet closes. */}
+            <Button
+              kind={spot || placed ? 'filled' : 'outlined'}
+              label={t(spot ? 'room.pin.chooseItem' : 'common.done')}
+              onPress={() =>
+                spot
+                  ? chooseItem(spot)
+                  : navigation.popTo('RoomDetail', { roomId }, { merge: true })
+              }
+            />
+            {spot ? (
               <Button
                 label={t('room.pin.newItem')}
                 onPress={() => navigation.navigate('ItemEditor', { roomId, pin: spot })}
               />
-            </ButtonRow>
-          </>
-        ) : (
-          <>
-            <Notice
-              kind="done"
-              message={
-                placed && t('room.pin.placed', { number: placed.number, name: placed.itemName })
-              }
-            />
-            <Button
-              kind={placed ? 'filled' : 'outlined'}
-              label={t('common.done')}
-              onPress={() => navigation.popTo('RoomDetail', { roomId }, { merge: true })}
-            />
-          </>
-        )
+            ) : null}
+          </ButtonRow>
+        </>
       }
     >
       <Text>{t('room.pin.tapHint')}</Text>

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { groupBy } from '../../core/groupBy';
 import { roomKind } from '../../core/home/rooms';
 import { viewsOf } from '../../core/home/roomViews';
@@ -124,12 +125,12 @@ function PinnedItem({ item, pins, waiting }: ItemProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <ItemRow
-        item={item}
-        hidesRoom
-        remark={pins.map((pin) => pinName(t, pin)).join(', ')}
-        badge={pins[0] && <PinTag number={pins[0].number} size={38} />}
-      />
+      <ItemRow item={item} hidesRoom remark={pins.map((pin) => pinName(t, pin)).join(', ')} />
+      {pins[0] ? (
+        <View style={styles.badge}>
+          <PinTag number={pins[0].number} size={38} />
+        </View>
+      ) : null}
       {pins.map((pin) => (
         <ChangePin key={pin.id} pin={pin} isWaiting={waiting.includes(pin)} />
       ))}
@@ -148,3 +149,8 @@ function ChangePin({ pin, isWaiting }: { pin: NumberedPin; isWaiting: boolean })
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Over the row but outside it, so that the row's spoken name matches its visible words.
+  badge: { position: 'absolute', top: 5, start: 5, pointerEvents: 'none' },
+});

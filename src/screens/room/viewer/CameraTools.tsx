@@ -32,8 +32,8 @@ export const CameraTools = memo(function CameraTools({
   return (
     <Tools
       tools={[
-        { icon: RotateCw, label: t('room.view.turnLeft'), onPress: turn(turnStep, 0) },
-        { icon: RotateCcw, label: t('room.view.turnRight'), onPress: turn(-turnStep, 0) },
+        { icon: RotateCcw, label: t('room.view.turnLeft'), onPress: turn(-turnStep, 0) },
+        { icon: RotateCw, label: t('room.view.turnRight'), onPress: turn(turnStep, 0) },
         zoomIn,
         zoomOut,
         { icon: ChevronsUp, label: t('room.view.tiltUp'), onPress: turn(0, tiltStep) },

@@ -10,7 +10,7 @@ import { photoSpotInWords } from '../spotInWords';
 import { isInFrame, markerSize, shownFirst, spreadMarkers } from './markers';
 import { placeOf, spotAt } from './photoZoom';
 import { PinLayer } from './PinLayer';
-import { Nudges, ShownPin, StartWithButtons } from './SpotControls';
+import { ShownPin, SpotControls } from './SpotControls';
 import { Stage } from './Stage';
 import { Tools } from './Tools';
 import type { ViewerProps } from './types';
@@ -63,13 +63,13 @@ export function PhotoView({ photo, ...props }: ViewerProps & { photo: Photo }): 
         />
       </Stage>
       {shownPin ? <ShownPin pin={shownPin} words={inWords(shownPin)} /> : null}
-      {placing && !spot ? (
-        <StartWithButtons
-          onPress={() => choose(spotAt(box, { x: size.width / 2, y: size.height / 2 }))}
+      {placing ? (
+        <SpotControls
+          spot={placing.spot}
+          inWords={inWords}
+          onStart={() => choose(spotAt(box, { x: size.width / 2, y: size.height / 2 }))}
+          onNudge={nudge}
         />
-      ) : null}
-      {spot ? (
-        <Nudges spot={spot} words={inWords(spot)} onNudge={(direction) => nudge(spot, direction)} />
       ) : null}
       <Tools tools={[...Object.values(zoomTools(t, gestures)), ...(placing ? [] : [fullScreen])]} />
     </>

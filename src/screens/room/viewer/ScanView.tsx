@@ -25,7 +25,7 @@ import { CameraTools } from './CameraTools';
 import { isInFrame, markerSize, shownFirst, spreadMarkers } from './markers';
 import { ModelDrawing } from './ModelDrawing';
 import { PinLayer } from './PinLayer';
-import { Nudges, ShownPin, StartWithButtons } from './SpotControls';
+import { ShownPin, SpotControls } from './SpotControls';
 import { Stage } from './Stage';
 import type { ViewerProps } from './types';
 import { useCamera } from './useCamera';
@@ -125,12 +125,12 @@ function ModelView({ model, scanId, ...props }: Props & { model: Model }): React
         />
       </Stage>
       {shownPin ? <ShownPin pin={shownPin} words={inWords(shownPin)} /> : null}
-      {placing && !spot ? <StartWithButtons onPress={chooseFromList} /> : null}
-      {spot ? (
-        <Nudges
-          spot={spot}
-          words={inWords(spot)}
-          onNudge={(direction) => nudge(spotOf(spot), direction)}
+      {placing ? (
+        <SpotControls
+          spot={placing.spot}
+          inWords={inWords}
+          onStart={chooseFromList}
+          onNudge={(from, direction) => nudge(spotOf(from), direction)}
         />
       ) : null}
       <CameraTools

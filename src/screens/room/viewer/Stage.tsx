@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   PanResponder,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import type { ScreenPoint } from '../../../core/scan/view';
 import { radius, useTheme } from '../../../ui/theme';
+import { useNavigator } from '../../routes';
 import type { Gestures } from './gestures';
 import type { ViewerProps } from './types';
 import { useMouseAndKeys } from './useMouseAndKeys';
@@ -34,6 +35,9 @@ export function Stage(props: Props): ReactNode {
   latest.current = props;
   const [{ panHandlers }] = useState(() => responderFor(() => latest.current));
   useMouseAndKeys(surface, props);
+  const navigation = useNavigator();
+  // From iOS 26 a swipe anywhere goes back, which would take over a drag to the right.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   return (
     <View style={[styles.stage, size, { backgroundColor: colours.sunken }]}>

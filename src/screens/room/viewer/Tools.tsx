@@ -11,7 +11,12 @@ export type Tool = { icon: LucideIcon; label: string; spoken?: string; onPress: 
 /** Buttons that move a picture or a pin, four to a row, so that the picture stays in sight. */
 export function Tools({ tools }: { tools: readonly Tool[] }): ReactNode {
   const { colours, scale, stacked } = useTheme();
-  const minWidth = Math.min(250, fontSizeOf('small', scale) * 3.8);
+  const fontSize = fontSizeOf('small', scale);
+  const longestWord = Math.max(
+    ...tools.flatMap(({ label }) => label.split(' ')).map(({ length }) => length),
+  );
+  // Wide enough that no word breaks, and never wider than the narrowest screen.
+  const minWidth = Math.min(250, fontSize * (longestWord * 0.42 + 0.5));
   return (
     <View style={styles.tools}>
       {tools.map(({ icon, label, spoken, onPress }) => (
@@ -29,7 +34,7 @@ export function Tools({ tools }: { tools: readonly Tool[] }): ReactNode {
           <Text
             kind="small"
             tone="primary"
-            style={[styles.label, { lineHeight: Math.round(fontSizeOf('small', scale) * 1.15) }]}
+            style={[styles.label, { lineHeight: Math.round(fontSize * 1.15) }]}
           >
             {label}
           </Text>
