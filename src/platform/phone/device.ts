@@ -6,11 +6,11 @@ import type { Device } from '../../core/device';
 import { systemClock } from '../../core/systemClock';
 import { chosenFolder } from './chosenFolder';
 import { openDatabase } from './database';
-import { copiesFolder, discard } from './disk';
+import { copiesFolder, discard, eraseLibraryCopies } from './disk';
 import { documents } from './documents';
 import { files } from './files';
 import { iCloud } from './iCloud';
-import { erasePickerCopies, photos } from './photos';
+import { photos } from './photos';
 import { roomPlanScanner } from './scanner';
 import { screenLock } from './screenLock';
 import { secrets } from './secrets';
@@ -27,7 +27,7 @@ function cloud(): Cloud | null {
 /** Erases what an earlier run picked or shared and had no chance to remove. */
 export async function eraseLeftovers(): Promise<void> {
   await discard(copiesFolder());
-  await erasePickerCopies();
+  await eraseLibraryCopies();
 }
 
 export function phoneDevice(): Device {

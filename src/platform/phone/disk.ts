@@ -59,3 +59,15 @@ export async function adoptCopy(uri: string): Promise<string> {
   await NativeFiles.replaceFile(pathOf(uri), path);
   return path;
 }
+
+/**
+ * On Android the photo picker leaves a second copy of each original, which it never reports. The
+ * file picker leaves a folder named by a UUID, with part of the file if copying failed.
+ */
+export async function eraseLibraryCopies(): Promise<void> {
+  const names = await fs.ls(fs.dirs.CacheDir).catch(() => []);
+  for (const name of names) {
+    const isCopy = /^rn_image_picker_lib_temp_|^[\da-f-]{36}$/i.test(name);
+    if (isCopy) await discard(`${fs.dirs.CacheDir}/${name}`);
+  }
+}

@@ -3,7 +3,7 @@ import NativeFiles from 'home-guide-native/src/NativeFiles';
 import type { Documents, PickedFile } from '../../core/capabilities/files';
 import { ok, refuse } from '../../core/outcome';
 import { fromBase64 } from './base64';
-import { adoptCopy, discard, lacksSpaceFor, sizeOf, uriOf } from './disk';
+import { adoptCopy, discard, eraseLibraryCopies, lacksSpaceFor, sizeOf, uriOf } from './disk';
 import { errorCode } from './errorCode';
 
 function fileAt(uri: string, name: string, size: number, copyPath?: string): PickedFile {
@@ -46,6 +46,7 @@ export const documents: Documents = {
       return ok(fileAt(uriOf(path), name, (await sizeOf(path)) ?? 0, path));
     } catch (error) {
       if (isPickerClosed(error)) return refuse('cancelled');
+      await eraseLibraryCopies();
       return refuse((await lacksSpaceFor(size)) ? 'noSpace' : 'unreadable');
     }
   },

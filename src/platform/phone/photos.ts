@@ -6,7 +6,15 @@ import type { Photos, PickedPhoto } from '../../core/capabilities/photos';
 import { limits } from '../../core/limits';
 import { ok, refuse } from '../../core/outcome';
 import { fromBase64, toBase64 } from './base64';
-import { adoptCopy, discard, lacksSpaceFor, newCopyPath, sizeOf, writing } from './disk';
+import {
+  adoptCopy,
+  discard,
+  eraseLibraryCopies,
+  lacksSpaceFor,
+  newCopyPath,
+  sizeOf,
+  writing,
+} from './disk';
 
 const { fs } = BlobUtil;
 
@@ -37,14 +45,6 @@ async function adopt({ uri = '' }: Asset): Promise<PickedPhoto> {
   return photoAt(path, (await sizeOf(path)) ?? 0);
 }
 
-/** On Android the picker leaves a second copy of each original, which it never reports. */
-export async function erasePickerCopies(): Promise<void> {
-  const names = await fs.ls(fs.dirs.CacheDir).catch(() => []);
-  for (const name of names.filter((name) => name.startsWith('rn_image_picker_lib_temp_'))) {
-    await discard(`${fs.dirs.CacheDir}/${name}`);
-  }
-}
-
 export const photos: Photos = {
   async pick(source, limit) {
     // Denied, iOS shows a black viewfinder and reports nothing.
@@ -57,7 +57,7 @@ export const photos: Photos = {
     // A full disk looks like success, with a file that is missing or cut off.
     const isIncomplete = picked.length === 0 || picked.some(({ byteSize }) => byteSize === 0);
     const isFull = await lacksSpaceFor(isIncomplete ? limits.photoBytes : 0);
-    await erasePickerCopies();
+    await eraseLibraryCopies();
 
     if (reply.didCancel) return refuse('cancelled');
     if (isFull) {
