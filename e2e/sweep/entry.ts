@@ -3,6 +3,7 @@ import { fillSampleHome } from '../../demo/sampleHome';
 import { startFilled } from '../../demo/startFilled';
 import { ok, refuse } from '../../src/core/outcome';
 import { browserDevice } from '../../src/platform/browser/device';
+import { showNotice } from '../../src/screens/browser/page.web';
 import { stackRoutes, tabRoutes } from '../../src/screens/routes';
 import { en } from '../../src/strings/en';
 import { addLongestTexts } from './longestTexts';
@@ -28,8 +29,13 @@ if (flags.has('crashes')) {
 }
 if (flags.has('unopenable')) browserDevice.openDatabase = () => Promise.reject(new Error());
 
-void startFilled(async (store) => {
-  if (flags.has('empty')) return;
-  await fillSampleHome(store);
-  await addLongestTexts(store);
-});
+const notice = flags.get('notice');
+if (notice)
+  showNotice({ languageTag: 'en', notice, onTakeOver: notice === 'otherTab' && (() => {}) });
+else {
+  void startFilled(async (store) => {
+    if (flags.has('empty')) return;
+    await fillSampleHome(store);
+    await addLongestTexts(store);
+  });
+}

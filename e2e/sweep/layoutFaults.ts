@@ -96,7 +96,10 @@ export function layoutFaults(): string[] {
       const other = lines[next];
       const b = ink(other.box);
       const overlaps = a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
-      if (overlaps && other.element !== line.element && other.layer === line.layer) {
+      // A label in a drawing is drawn twice, the first time as its outline.
+      const isOutline =
+        line.element instanceof SVGElement && nameOf(other.element) === nameOf(line.element);
+      if (overlaps && !isOutline && other.element !== line.element && other.layer === line.layer) {
         faults.add(`Overlapping text: ${nameOf(line.element)} and ${nameOf(other.element)}`);
       }
     }

@@ -77,6 +77,7 @@ export const codes = {
   },
   sheet: {
     title: 'Home Guide recovery sheet',
+    offer: 'The recovery sheet has them on one page, ready to print.',
     madeOn: 'Made on {{when, day}}',
     introduction:
       'These 12 words open your codes and your backups. Nobody can give you another copy.',

@@ -19,6 +19,9 @@ export function Tag({ children }: { children: ReactNode }): ReactNode {
 /** Keeps a tag's first line clear of its hole. */
 export const clearOfHole = { marginEnd: 28 } as const;
 
+/** The same, for a line that needs the whole width. */
+export const belowHole = { marginTop: space.section } as const;
+
 const styles = StyleSheet.create({
   tag: { gap: space.hair, padding: space.gap, borderRadius: radius, borderTopEndRadius: 0 },
   cut: {

@@ -9,7 +9,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { Button, type ButtonKind } from './Button';
 import { LastPressedContext, moveFocusTo } from './focus';
 import { Sheet } from './Sheet';
@@ -33,8 +33,8 @@ type OpenSheet = Omit<SheetRequest<unknown>, 'content'> & {
   cancel(): void;
 };
 
-/** A phone needs a moment to take a modal down before a screen, picker or modal can follow. */
-const closingMilliseconds = 80;
+/** iOS needs a moment to take a modal down before a screen, picker or modal can follow. */
+const closingMilliseconds = Platform.OS === 'ios' ? 80 : 0;
 
 let sheetCount = 0;
 
@@ -43,6 +43,10 @@ const ShowContext = createContext<ShowSheet>(() => Promise.reject(new Error('No 
 
 export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
   const [open, setOpen] = useState<readonly OpenSheet[]>([]);
+  const answers = useRef<(() => void)[]>([]);
+  useEffect(() => {
+    for (const give of answers.current.splice(0)) setTimeout(give, closingMilliseconds);
+  }, [open]);
   const show = useCallback<ShowSheet>(
     ({ content, ...words }) =>
       new Promise((resolve) => {
@@ -51,7 +55,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
         const key = sheetCount++;
         const close: Parameters<typeof content>[0] = (answer) => {
           setOpen((sheets) => sheets.filter((sheet) => sheet.key !== key));
-          setTimeout(() => resolve(answer), closingMilliseconds);
+          answers.current.push(() => resolve(answer));
         };
         const sheet = { ...words, key, body: content(close), cancel: () => close(null) };
         setOpen((sheets) => [...sheets, sheet]);

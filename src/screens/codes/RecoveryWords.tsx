@@ -49,6 +49,7 @@ export function RecoveryWords({ secret, onChecked, onHide }: Props): ReactNode {
           ))}
         </View>
       </Card>
+      <Text>{t('codes.sheet.offer')}</Text>
       {sheet?.ok ? <HandOverButtons file={sheet.value} isSecondary /> : null}
       <Notice message={sheet?.ok === false ? t('codes.sheet.failed') : null} />
       <Text face="bold">{t('codes.words.keepApart')}</Text>

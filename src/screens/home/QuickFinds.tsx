@@ -15,6 +15,9 @@ import { useNavigator } from '../routes';
 
 const subjects = ['water', 'gas', 'electric', 'keys', 'codes'] as const;
 
+/** The most letters that sit well in half the width. */
+const shortLabel = 16;
+
 export function QuickFinds(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigator();
@@ -58,7 +61,7 @@ function Tile({
       onPress={onPress}
       style={[
         styles.tile,
-        stacked && styles.wholeLine,
+        (stacked || label.length > shortLabel) && styles.wholeLine,
         { backgroundColor: tint, borderColor: ink },
       ]}
     >

@@ -18,7 +18,7 @@ type Props = {
   hidesRoom?: boolean;
   /** One more line, such as why a search found it or its pin's number. */
   remark?: string;
-  /** Drawn over the corner of the picture. */
+  /** Drawn over the row's corner. The remark must say the same in words. */
   badge?: ReactNode;
   /** Draws a piece of the item's own text, to highlight words in it. */
   mark?(text: string): ReactNode;
@@ -37,30 +37,32 @@ export function ItemRow(props: Props): ReactNode {
   const where = borrower ? t('item.lentTo', { name: borrower }) : item.whereText;
 
   return (
-    <Row
-      title={item.name}
-      detail={[where, place, remark].filter(Boolean).join(', ')}
-      onPress={onPress ?? (() => navigation.navigate('ItemDetail', { itemId: item.id }))}
-      leading={
-        <View>
-          <Thumbnail item={item} />
-          {badge ? <View style={styles.badge}>{badge}</View> : null}
+    <View>
+      <Row
+        title={item.name}
+        detail={[where, place, remark].filter(Boolean).join(', ')}
+        onPress={onPress ?? (() => navigation.navigate('ItemDetail', { itemId: item.id }))}
+        leading={<Thumbnail item={item} />}
+      >
+        <Text face="bold">{mark(item.name)}</Text>
+        {where ? <Text>{mark(where)}</Text> : null}
+        {place ? (
+          <Text kind="small" tone="inkSoft">
+            {mark(place)}
+          </Text>
+        ) : null}
+        {remark ? (
+          <Text kind="small" tone="primary">
+            {remark}
+          </Text>
+        ) : null}
+      </Row>
+      {badge ? (
+        <View aria-hidden style={styles.badge}>
+          {badge}
         </View>
-      }
-    >
-      <Text face="bold">{mark(item.name)}</Text>
-      {where ? <Text>{mark(where)}</Text> : null}
-      {place ? (
-        <Text kind="small" tone="inkSoft">
-          {mark(place)}
-        </Text>
       ) : null}
-      {remark ? (
-        <Text kind="small" tone="primary">
-          {remark}
-        </Text>
-      ) : null}
-    </Row>
+    </View>
   );
 }
 
@@ -84,5 +86,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 10,
   },
-  badge: { position: 'absolute', top: -8, start: -8 },
+  badge: { position: 'absolute', top: 4, start: 4, pointerEvents: 'none' },
 });

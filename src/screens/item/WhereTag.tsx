@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Item } from '../../core/home/types';
 import { nameKey } from '../../core/text';
-import { clearOfHole, Tag } from '../../ui/Tag';
+import { belowHole, clearOfHole, Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useBorrower, usePlace } from './usePlace';
@@ -20,13 +20,18 @@ export function WhereTag({ item }: { item: Item }): ReactNode {
 
 export function AnswerTag({ answer, more }: { answer: string; more?: string }): ReactNode {
   const { t } = useTranslation();
-  const colour = useTheme().colours.onTag;
+  const { colours, scale } = useTheme();
+  const colour = colours.onTag;
+  // At the largest sizes the label would push the answer off the first screen.
+  const isLabelled = scale < 2.5;
   return (
     <Tag>
-      <Text kind="small" colour={colour} style={clearOfHole}>
-        {t('item.whereItIs')}
-      </Text>
-      <Text kind="answer" colour={colour}>
+      {isLabelled ? (
+        <Text kind="small" colour={colour} style={clearOfHole}>
+          {t('item.whereItIs')}
+        </Text>
+      ) : null}
+      <Text kind="answer" colour={colour} style={!isLabelled && belowHole}>
         {answer}
       </Text>
       {more ? <Text colour={colour}>{more}</Text> : null}
