@@ -6,6 +6,9 @@ import { drawIcons, icons } from './web/icons.mts';
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
+// The page imports Home early on purpose, and a slow machine is no fault of the build.
+const checks = { ineffectiveDynamicImport: false, bundlerTimings: false };
+
 export default defineConfig({
   root: join(import.meta.dirname, 'web'),
   // Relative addresses let the same files work from any folder of any static host.
@@ -44,12 +47,12 @@ export default defineConfig({
   },
   define: { __DEV__: 'false', global: 'globalThis' },
   // The HEIC decoder names these for when it runs in Node.
-  worker: { format: 'es', rolldownOptions: { external: ['fs', 'path', 'crypto'] } },
+  worker: { format: 'es', rolldownOptions: { external: ['fs', 'path', 'crypto'], checks } },
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
     assetsInlineLimit: 0,
-    rolldownOptions: { checks: { bundlerTimings: false } },
+    rolldownOptions: { checks },
     reportCompressedSize: false,
     // What loads at start-up has its own budget, in the browser tests.
     chunkSizeWarningLimit: Infinity,

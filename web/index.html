@@ -18,6 +18,18 @@
     <title>Home Guide</title>
     <link rel="icon" href="../assets/icon.svg" />
     <link rel="apple-touch-icon" href="icon-192.png" vite-ignore />
+    <link
+      rel="preload"
+      as="font"
+      href="../assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf"
+      crossorigin
+    />
+    <link
+      rel="preload"
+      as="font"
+      href="../assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf"
+      crossorigin
+    />
     <link rel="stylesheet" href="./page.css" />
     <script type="module" src="../index.web.ts"></script>
   </head>
