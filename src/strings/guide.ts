@@ -12,7 +12,7 @@ export const guide = {
   noItems: 'Nothing is saved yet. Add an item first, like the water shutoff.',
   addItem: 'Add item',
   nothingSelected: 'Nothing is chosen for the guide. Choose a room or an item to put in it.',
-  lastMade: 'Your last guide was made on {{when, datetime(dateStyle: long)}}.',
+  lastMade: 'Your last guide was made on {{when, day}}.',
   changes_zero: 'Nothing has changed since.',
   changes_one: '{{count, number}} thing has changed since.',
   changes_other: '{{count, number}} things have changed since.',
@@ -95,7 +95,7 @@ export const guide = {
     ready_other: 'Ready: {{count, number}} pages.',
     hasCodes_one: 'This guide holds {{count, number}} code. Give it only to people you trust.',
     hasCodes_other: 'This guide holds {{count, number}} codes. Give it only to people you trust.',
-    locked: 'It opens only with your password.',
+    locked: 'It opens only with your password. To print it, save it and open it first.',
     missingPictures:
       'A picture is missing or damaged for: {{names}}. Add the picture again to print it.',
     unreadableCodes: 'The code could not be opened for: {{names}}. Type it in again to print it.',

@@ -14,7 +14,7 @@ export const aboutHomeSetting: Setting<AboutHome> = {
   fallback: { name: '', address: '', contacts: [] },
 };
 
-/** Small enough for all of it to fit on the guide's first page. */
+/** All of it goes on the guide's first page. */
 export const aboutLimits = { name: 60, address: 160, role: 40, phone: 30, contacts: 8 } as const;
 
 /** What a phone can dial: the first number in the text, without an extension or a remark. */

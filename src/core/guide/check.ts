@@ -7,10 +7,10 @@ import type { RoomProblem } from '../home/rooms';
 import { readSetting, writeSetting } from '../home/settings';
 import type { Home, Item } from '../home/types';
 import { ok, type Outcome } from '../outcome';
-import { shutoffOf, type Utility } from '../search/meaning';
+import type { Utility } from '../search/meaning';
 import { takeTurns } from '../takeTurns';
 import { guideAnswersSetting, guideChoicesSetting, setRoomInGuide } from './choices';
-import { isPrivate, utilities } from './essentials';
+import { isPrivate, supplyOf, utilities } from './essentials';
 import { isRoomInGuide, selectChapters, type Entry } from './selection';
 
 type Named = Pick<Item, 'id' | 'name'>;
@@ -50,7 +50,7 @@ export async function checkGuide(home: Home, includeCodes: boolean): Promise<Poi
   const shutoffs = new Map<Utility, Item>();
   for (const item of home.items.values()) {
     await giveWay();
-    const utility = shutoffOf(item);
+    const utility = supplyOf(item);
     if (utility && (located.has(item.id) || !shutoffs.has(utility))) shutoffs.set(utility, item);
   }
 

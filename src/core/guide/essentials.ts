@@ -1,6 +1,7 @@
 // Chooses what goes on page one, which anyone in the kitchen can read.
 import type { Category, Item } from '../home/types';
 import { guessCategory, isKindOf, shutoffOf, type Utility } from '../search/meaning';
+import { meaningOfName } from '../search/nameMeaning';
 import { byName } from '../text';
 import type { Entry } from './selection';
 
@@ -40,11 +41,22 @@ export function isPrivate({ name, category }: Pick<Item, 'name' | 'category'>): 
   return privateCategories.includes(category) || privateCategories.includes(guessCategory(name));
 }
 
+/** The supply that a thing turns off. For a name in words we do not know, its category decides. */
+export function supplyOf(item: Pick<Item, 'name' | 'alsoCalled' | 'category'>): Utility | null {
+  const filedUnder = utilities.find((utility) => utility === item.category);
+  return (
+    shutoffOf(item) ?? (filedUnder && meaningOfName(item.name).length === 0 ? filedUnder : null)
+  );
+}
+
 /** Of several shutoffs for one supply, the one at hand, called "main" and described comes first. */
 function shutoffRank(entry: Entry): number {
   const isMain = /\bmains?\b/i.test(entry.name);
   const isOutside = isKindOf(entry.name, 'outside stopcock');
-  return Number(isOutside) * 4 + Number(!isMain) * 2 + Number(!entry.whereText);
+  const isGuess = shutoffOf(entry) === null;
+  return (
+    Number(isGuess) * 8 + Number(isOutside) * 4 + Number(!isMain) * 2 + Number(!entry.whereText)
+  );
 }
 
 export async function findEssentials(
@@ -55,7 +67,7 @@ export async function findEssentials(
   for (const entry of entries) {
     await pause();
     if (entry.isPlaceWithheld || entry.lentTo) continue;
-    const utility = shutoffOf(entry);
+    const utility = supplyOf(entry);
     if (!utility && entry.category === 'filters') continue;
     const rank = utility
       ? shutoffRank(entry)

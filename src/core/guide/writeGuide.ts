@@ -62,11 +62,16 @@ export async function writeGuide(
   let missingPictures: string[] = [];
   const written = await writePdf(device, path, options, async (pdf) => {
     const sheet = new Sheet(pdf, wording, choices);
-    const content = { title, about, chapters, codes: codes.value, madeOn: device.clock.now() };
     let done = 0;
-    const composition = await composeGuide(sheet, device.files, content, () =>
-      onProgress?.((++done / entries.length) * layoutShare),
-    );
+    const composition = await composeGuide(sheet, {
+      title,
+      about,
+      chapters,
+      codes: codes.value,
+      madeOn: device.clock.now(),
+      files: device.files,
+      onEntryDone: () => onProgress?.((++done / entries.length) * layoutShare),
+    });
     missingPictures = [...sheet.missingPictures];
     return composition;
   });

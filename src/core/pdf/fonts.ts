@@ -1,4 +1,4 @@
-import { create } from 'fontkit';
+import { create, type Font as FontFile } from 'fontkit';
 import type { PDFDocument } from 'pdfkit';
 import type { FontName, Typesetter } from '../capabilities/typesetter';
 
@@ -43,7 +43,7 @@ export class Fonts {
   private async read(name: FontName): Promise<Font> {
     const file = create(await this.typesetter.readFont(name));
     if (!('hasGlyphForCodePoint' in file)) throw new Error(`${name} is not a single font.`);
-    this.document.registerFont(name, file);
+    this.document.registerFont(name, withQuickLayout(file));
     return {
       name,
       has: (text) =>
@@ -51,4 +51,26 @@ export class Fonts {
         [...text].every((character) => file.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)),
     };
   }
+}
+
+/**
+ * Shaping each word took a third of a guide's time, and for plain English letters it only adds
+ * kerning and ligatures. Those are set one after another instead, as a word processor does.
+ */
+function withQuickLayout(file: FontFile): object {
+  const shape = file.layout.bind(file);
+  const layout = (text: string): object => {
+    if (!plainAscii.test(text)) return shape(text);
+    const glyphs = [...text].map((letter) => file.glyphForCodePoint(letter.charCodeAt(0)));
+    const positions = glyphs.map(({ advanceWidth }) => ({
+      xAdvance: advanceWidth,
+      yAdvance: 0,
+      xOffset: 0,
+      yOffset: 0,
+    }));
+    const width = glyphs.reduce((sum, glyph) => sum + glyph.advanceWidth, 0);
+    // pdfkit scales the positions itself, but reads the total in thousandths of the font's size.
+    return { glyphs, positions, advanceWidth: (width * 1000) / file.unitsPerEm };
+  };
+  return Object.assign(file, { layout });
 }

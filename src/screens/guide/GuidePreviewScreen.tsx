@@ -58,7 +58,7 @@ function Made({ file, guide, password }: Extract<Making, { state: 'made' }>): Re
         ) : null,
       )}
       <Notice kind="info" message={cautions.filter(Boolean).join(' ')} />
-      <HandOverButtons file={file} />
+      <HandOverButtons file={file} isLocked={password !== undefined} />
       <PdfPreview file={file} pageCount={guide.pageCount} password={password} />
     </>
   );

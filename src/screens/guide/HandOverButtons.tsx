@@ -13,18 +13,21 @@ type Props = {
   file: ExportedFile;
   /** Leaves the screen's one filled button to something else. */
   isSecondary?: boolean;
+  /** A phone cannot print a PDF that has a password. */
+  isLocked?: boolean;
   onHandedOver?(): unknown;
 };
 
 const icons = { send: Share2, save: Download, print: Printer };
 
 /** Share, Save and Print, as far as this device and this kind of file allow. */
-export function HandOverButtons({ file, isSecondary, onHandedOver }: Props): ReactNode {
+export function HandOverButtons({ file, isSecondary, isLocked, onHandedOver }: Props): ReactNode {
   const { t } = useTranslation();
   const { share } = useDevice();
   const [problem, succeeded] = useProblem();
+  const isPrintable = file.mimeType === 'application/pdf' && !isLocked;
   const ways = (['send', 'save', 'print'] as const).flatMap((way) => {
-    const handOver = way === 'print' && file.mimeType !== 'application/pdf' ? null : share[way];
+    const handOver = way === 'print' && !isPrintable ? null : share[way];
     return handOver ? [{ way, handOver }] : [];
   });
   return (

@@ -9,8 +9,9 @@ import type { PdfPageProps } from './pdfPageProps';
 
 GlobalWorkerOptions.workerSrc = workerAddress;
 
-/** Sharp enough to read after zooming in. */
-const pixelsPerPoint = 2;
+/** Twice the screen's pixels stays sharp on zooming in. More turns small text jagged. */
+const oversampling = 2;
+const mostPixelsAcross = 1800;
 
 export function PdfPage({ uri, page, password, onFailed }: PdfPageProps): ReactNode {
   const canvas = useRef<HTMLCanvasElement>(null);
@@ -26,7 +27,8 @@ export function PdfPage({ uri, page, password, onFailed }: PdfPageProps): ReactN
   useEffect(() => {
     if (!pdf) return undefined;
     let wanted = true;
-    drawPage(pdf, page).then(
+    const shown = (canvas.current?.clientWidth || innerWidth) * devicePixelRatio;
+    drawPage(pdf, page, Math.min(mostPixelsAcross, shown * oversampling)).then(
       (drawn) => {
         if (!wanted || !canvas.current) return;
         Object.assign(canvas.current, { width: drawn.width, height: drawn.height });
@@ -48,9 +50,13 @@ export function PdfPage({ uri, page, password, onFailed }: PdfPageProps): ReactN
 }
 
 /** Off screen, so that the last page stays in view until the next is whole. */
-async function drawPage(pdf: PDFDocumentProxy, number: number): Promise<HTMLCanvasElement> {
+async function drawPage(
+  pdf: PDFDocumentProxy,
+  number: number,
+  across: number,
+): Promise<HTMLCanvasElement> {
   const page = await pdf.getPage(number);
-  const viewport = page.getViewport({ scale: pixelsPerPoint });
+  const viewport = page.getViewport({ scale: across / page.getViewport({ scale: 1 }).width });
   const { width, height } = viewport;
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   await page.render({ canvas, viewport }).promise;

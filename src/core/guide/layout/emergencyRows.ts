@@ -9,13 +9,13 @@ import type { Target } from './listings';
 import { containerPath, ruledRow } from './parts';
 import { unlimited, type Sheet } from './sheet';
 
-/** How much room a thing gets: its photo's height, and the characters of its place. */
-export type Room = { photo: number; characters: number };
+/** How much space a thing gets: its photo's height, and the characters of its place. */
+export type Allowance = { photo: number; characters: number };
 
 export type Essential = { entry: Entry; target: Target; parent: Tag };
 
 const gap = 10;
-const labelColumn = 72;
+const labelColumn = 74;
 const pageColumn = 62;
 
 export function shortened(text: string, characters: number): string {
@@ -77,17 +77,18 @@ export async function shutoffRow(
   sheet: Sheet,
   utility: Utility,
   essential: Essential,
-  room: Room,
+  allowance: Allowance,
 ): Promise<Block> {
   const { entry, parent } = essential;
   const left = labelColumn * sheet.scale + gap;
-  const photo = await photoOf(sheet, essential, room.photo);
-  const width = sheet.width - left - (photo ? (room.photo * 4) / 3 + gap : 0);
+  const photo = await photoOf(sheet, essential, allowance.photo);
+  const fullWidth = sheet.width - left;
+  const width = fullWidth - (photo ? (allowance.photo * 4) / 3 + gap : 0);
 
   const label = await sheet.text(sheet.say(utility), 'name', left, { role: 'H3', parent });
   const nameWidth = width - pageColumn * sheet.scale;
   const name = await sheet.text(maskCodes(entry.name), 'lead', nameWidth, { role: 'P', parent });
-  const place = await sheet.text(placeOf(sheet, entry, room.characters), 'answer', width, {
+  const place = await sheet.text(placeOf(sheet, entry, allowance.characters), 'answer', width, {
     role: 'P',
     parent,
   });
@@ -96,12 +97,15 @@ export async function shutoffRow(
     at(0, 0, stack([name, place], 1)),
     at(width - page.width, 3 * sheet.scale, page),
   ]);
-  const safety = await safetyLine(sheet, utility, width, parent);
+  const beside = (words: Block): Block =>
+    group([at(0, 0, words), ...(photo ? [at(fullWidth - photo.width, 0, photo)] : [])]);
+  // The safety line goes beside the photo or under it, whichever takes less of the page.
+  const narrow = beside(stack([text, await safetyLine(sheet, utility, width, parent)], 4));
+  const wide = stack([beside(text), await safetyLine(sheet, utility, fullWidth, parent)], 4);
   return ruledRow(
     group([
       at(0, 2 * sheet.scale, stack([label, utilityIcon(utility, 34)], 2)),
-      at(left, 0, stack([text, safety], 4)),
-      ...(photo ? [at(sheet.width - photo.width, 0, photo)] : []),
+      at(left, 0, wide.height < narrow.height ? wide : narrow),
     ]),
     sheet.width,
   );

@@ -4,7 +4,7 @@ import { dialable, type AboutHome, type Contact } from '../aboutHome';
 import { utilities, type Essentials } from '../essentials';
 import { maskCodes } from '../maskCodes';
 import type { Entry } from '../selection';
-import { essentialCell, safetyLine, shutoffRow, type Room } from './emergencyRows';
+import { essentialCell, safetyLine, shutoffRow, type Allowance } from './emergencyRows';
 import type { Target } from './listings';
 import { leaderRow, ruledRow, underlinedHeading } from './parts';
 import { columnGap, hairline, unlimited, type Sheet } from './sheet';
@@ -18,7 +18,7 @@ export type Front = {
 };
 
 /** From roomy to tight. A shortened place is whole on the thing's own page. */
-const rooms: readonly Room[] = [
+const allowances: readonly Allowance[] = [
   { photo: 126, characters: 600 },
   { photo: 102, characters: 600 },
   { photo: 84, characters: 600 },
@@ -31,24 +31,27 @@ const lastRoomyEnough = 2;
 const partGap = 12;
 const linesToFillIn = 3;
 
-/** The page's parts, from the top. Only with a very full "About this home" do they overflow it. */
-export async function frontPage(sheet: Sheet, front: Front): Promise<Block[]> {
+/** Only the last contacts of a very full "About this home" can overflow the page. */
+export async function frontPage(
+  sheet: Sheet,
+  front: Front,
+): Promise<{ head: Block; parts: Block[] }> {
   const parent: Tag = { role: 'Sect' };
   const head = await masthead(sheet, front, parent);
   const calls = await whoToCall(sheet, front.about.contacts, parent);
   const otherRows = await otherEssentials(sheet, front, parent);
+  const fits = (parts: Block[]): boolean => stack([head, ...parts]).height <= sheet.height;
 
   let parts: Block[] = [];
-  for (const [index, room] of rooms.entries()) {
-    const main = await shutoffs(sheet, front, room, parent);
-    const withRows = (count: number): Block[] => [head, main, ...otherRows.slice(0, count), calls];
+  for (const [index, allowance] of allowances.entries()) {
+    const main = await shutoffs(sheet, front, allowance, parent);
+    const withRows = (count: number): Block[] => [...main, ...otherRows.slice(0, count), ...calls];
     let count = otherRows.length;
-    while (count > 0 && stack(withRows(count)).height > sheet.height) count--;
+    while (count > 0 && !fits(withRows(count))) count--;
     parts = withRows(count);
-    const isComplete = count === otherRows.length || index >= lastRoomyEnough;
-    if (isComplete && stack(parts).height <= sheet.height) break;
+    if (fits(parts) && (count === otherRows.length || index >= lastRoomyEnough)) break;
   }
-  return parts;
+  return { head, parts };
 }
 
 async function masthead(sheet: Sheet, front: Front, parent: Tag): Promise<Block> {
@@ -74,20 +77,30 @@ async function masthead(sheet: Sheet, front: Front, parent: Tag): Promise<Block>
   return stack(lines);
 }
 
-async function shutoffs(sheet: Sheet, front: Front, room: Room, parent: Tag): Promise<Block> {
+async function shutoffs(
+  sheet: Sheet,
+  front: Front,
+  allowance: Allowance,
+  parent: Tag,
+): Promise<Block[]> {
   const blocks = [await underlinedHeading(sheet, sheet.say('emergency'), { role: 'H2', parent })];
   const loneLines: (Block | null)[] = [];
   for (const utility of utilities) {
     const entry = front.essentials.shutoffs.get(utility);
     if (entry) {
       blocks.push(
-        await shutoffRow(sheet, utility, { entry, target: front.targetOf(entry), parent }, room),
+        await shutoffRow(
+          sheet,
+          utility,
+          { entry, target: front.targetOf(entry), parent },
+          allowance,
+        ),
       );
     } else loneLines.push(await safetyLine(sheet, utility, sheet.width, parent));
   }
   const lone = stack(loneLines, 6);
   if (lone.height > 0) blocks.push(ruledRow(lone, sheet.width));
-  return padded(stack(blocks), partGap, 0);
+  return [padded(stack(blocks.slice(0, 2)), partGap, 0), ...blocks.slice(2)];
 }
 
 async function otherEssentials(sheet: Sheet, front: Front, parent: Tag): Promise<Block[]> {
@@ -104,7 +117,11 @@ async function otherEssentials(sheet: Sheet, front: Front, parent: Tag): Promise
   return rows;
 }
 
-async function whoToCall(sheet: Sheet, contacts: readonly Contact[], parent: Tag): Promise<Block> {
+async function whoToCall(
+  sheet: Sheet,
+  contacts: readonly Contact[],
+  parent: Tag,
+): Promise<Block[]> {
   const rows = [
     padded(await underlinedHeading(sheet, sheet.say('whoToCall'), { role: 'H2', parent }), 0, 3),
   ];
@@ -131,5 +148,5 @@ async function whoToCall(sheet: Sheet, contacts: readonly Contact[], parent: Tag
   for (let line = 0; contacts.length === 0 && line < linesToFillIn; line++) {
     rows.push(padded(rule(sheet.width, 0.5, hairline), 22, 0));
   }
-  return padded(stack(rows), partGap, 0);
+  return [padded(stack(rows.slice(0, 2)), partGap, 0), ...rows.slice(2)];
 }

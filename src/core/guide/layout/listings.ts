@@ -7,19 +7,21 @@ import { unlimited, type Sheet } from './sheet';
 /** Where a link leads. Pages count from 1. */
 export type Target = { anchor: number; page: number };
 
-/** Room for the number is fixed, so that a row keeps its height once the number is known. */
-const numberRoom = 30;
+const digitWidth = 9.5;
+const hangingIndent = 10;
 const letterRoom = 18;
 
 async function listingRow(
   sheet: Sheet,
   label: string,
   { anchor, page }: Target,
-  width: number,
+  { width, digits }: { width: number; digits: number },
   parent: Tag,
 ): Promise<Block> {
   const tag: Tag = { role: 'Link', parent };
-  const words = await sheet.text(`${label} `, 'body', width - numberRoom * sheet.scale, tag);
+  const across = width - (digits * digitWidth + 4) * sheet.scale - hangingIndent;
+  const { parts } = await sheet.text(`${label} `, 'body', across, tag);
+  const words = group(parts.map((line, index) => ({ ...line, x: index > 0 ? hangingIndent : 0 })));
   const number = await sheet.text(String(page), 'strong', unlimited, tag);
   const link = { tag, to: { anchor }, label: sheet.say('goTo', { name: label, page }) };
   return leaderRow(words, number, width, link);
@@ -34,7 +36,9 @@ export async function contentsRows(
   const rows: Block[] = [];
   for (const line of lines) {
     const tag: Tag = { role: 'TOCI', parent: list };
-    rows.push(padded(await listingRow(sheet, line.title, line, sheet.columnWidth, tag), 1, 1));
+    // Room for any number, so that the row keeps its height once the number is known.
+    const space = { width: sheet.columnWidth, digits: 4 };
+    rows.push(padded(await listingRow(sheet, line.title, line, space, tag), 1, 1));
   }
   return rows;
 }
@@ -61,9 +65,8 @@ export async function indexRows(
       line.needsRoom && roomName ? sheet.say('nameInRoom', { name, room: roomName }) : name;
     const label = line.isOtherName ? sheet.say('see', { other: line.name, name: own }) : own;
     const tag: Tag = { role: 'LBody', parent: { role: 'LI', parent: list } };
-    const parts = [
-      at(indent, 0, await listingRow(sheet, label, line, sheet.columnWidth - indent, tag)),
-    ];
+    const space = { width: sheet.columnWidth - indent, digits: String(line.page).length };
+    const parts = [at(indent, 0, await listingRow(sheet, label, line, space, tag))];
     const isFirst = initialOf(line.name) !== initial;
     initial = initialOf(line.name);
     if (isFirst) parts.push(at(0, 0, await sheet.text(initial, 'strong', unlimited, null)));

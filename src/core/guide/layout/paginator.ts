@@ -2,7 +2,13 @@
 import { at, group, leavesOf, stack, type Block, type Placed } from '../../pdf/blocks';
 import { columnGap } from './sheet';
 
-export type Piece = { block: Block; anchor?: number; holdsCode?: boolean };
+export type Piece = {
+  block: Block;
+  anchor?: number;
+  holdsCode?: boolean;
+  /** Heads the rest of it on the next page, if it has to be split. */
+  continued?: Block;
+};
 
 /** `continued` stands in for the heading at the top of later pages. */
 export type Section = { heading: Piece; continued: Block };
@@ -48,13 +54,23 @@ export class Paginator {
     return twoColumns(rows, 0, space).end === rows.length;
   }
 
+  /** For pieces that are each shorter than a page. */
+  addInOrder(pieces: readonly Piece[]): void {
+    for (const piece of pieces) {
+      if (piece.block.height > this.spaceLeft) this.endPage();
+      this.place(null, piece);
+    }
+  }
+
   /** Nothing is split that fits on a page, and a heading never ends one. */
   addPieces({ heading, continued }: Section, pieces: readonly Piece[]): void {
     const waiting = [...pieces].reverse();
     let lead: Piece | null = heading;
+    let remainder: Block | null = null;
     for (let next = waiting.at(-1); next; next = waiting.at(-1)) {
       const space = this.spaceUnder(lead);
-      const reach = space > this.size.height * gapWorthFilling ? piecesLookedAhead : 1;
+      const isGapLarge = space > this.size.height * gapWorthFilling;
+      const reach = isGapLarge && next.block !== remainder ? piecesLookedAhead : 1;
       const ahead = waiting.slice(-reach).reverse();
       const index = ahead.findIndex(({ block }) => block.height <= space);
       const isOverlong = next.block.height > this.size.height - continued.height;
@@ -69,8 +85,9 @@ export class Paginator {
         const [first, rest] = split(next.block, space);
         this.place(lead, { ...next, block: first });
         waiting.pop();
-        if (rest.height > 0) waiting.push({ block: rest, holdsCode: next.holdsCode });
-        lead = null;
+        remainder = rest;
+        if (rest.height > 0) waiting.push({ ...next, block: rest, anchor: undefined });
+        lead = rest.height > 0 && next.continued ? { block: next.continued } : null;
         if (waiting.length === 0) return;
       }
       this.endPage();

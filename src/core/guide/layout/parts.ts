@@ -64,7 +64,8 @@ export function leaderRow(
   link: Pick<Link, 'tag' | 'to' | 'label'> | null,
 ): Block {
   const y = Math.max(0, label.height - end.height);
-  const from = (label.parts.at(-1)?.block.width ?? 0) + 5;
+  const last = label.parts.at(-1);
+  const from = (last ? last.x + last.block.width : 0) + 5;
   const length = Math.max(0, width - end.width - 4 - from);
   const dots = shape({ width: length, height: end.height }, null, (document) => {
     const baseline = end.height * 0.75;

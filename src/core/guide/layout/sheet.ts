@@ -38,7 +38,7 @@ export class Sheet {
   readonly say: GuideWording['say'];
   /** The names of the things and rooms whose picture could not be read. */
   readonly missingPictures = new Set<string>();
-  private readonly pictures = new Map<string, Picture | null>();
+  private readonly pictures = new Map<string, Promise<Picture | null>>();
 
   constructor(
     readonly pdf: Pdf,
@@ -60,13 +60,17 @@ export class Sheet {
     return this.pdf.text(text, { size: size * this.scale, face }, width, tag);
   }
 
-  /** A stored photo, as large as fits a box. It goes into the file once however often it is used. */
-  async photo({ id }: Photo, name: string, box: Size, tag: Tag): Promise<Block | null> {
-    if (!this.pictures.has(id)) {
-      this.pictures.set(id, await this.pdf.photo(photoPath(id, 'guide')));
-      await this.pdf.pause();
-    }
-    const picture = this.pictures.get(id);
+  /** Starts putting a photo in the file, where it goes once however often it is used. */
+  load({ id }: Photo): Promise<Picture | null> {
+    const picture = this.pictures.get(id) ?? this.pdf.photo(photoPath(id, 'guide'));
+    this.pictures.set(id, picture);
+    return picture;
+  }
+
+  /** A stored photo, as large as fits a box. */
+  async photo(photo: Photo, name: string, box: Size, tag: Tag): Promise<Block | null> {
+    const picture = await this.load(photo);
+    await this.pdf.pause();
     if (!picture) {
       this.missingPictures.add(name);
       return null;
