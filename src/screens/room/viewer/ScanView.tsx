@@ -18,7 +18,7 @@ import { project, viewOf, type ScreenPoint } from '../../../core/scan/view';
 import { useDevice } from '../../../state/home';
 import { Notice } from '../../../ui/Notice';
 import { useAsk } from '../../../ui/sheets';
-import { useTheme } from '../../../ui/theme';
+import { fontSizeOf, useTheme } from '../../../ui/theme';
 import { useToast } from '../../../ui/toasts';
 import { spotInWords } from '../spotInWords';
 import { CameraTools } from './CameraTools';
@@ -101,7 +101,7 @@ function ModelView({ model, scanId, ...props }: Props & { model: Model }): React
     size,
   );
   const target = spot ? project(view, spotOf(spot)) : null;
-  const fontSize = 14 * Math.min(scale, 1.6);
+  const fontSize = fontSizeOf('small', Math.min(scale, 1.4));
   const taken = [target, ...markers.map(({ tag }) => tag)].flatMap((at) =>
     at ? { ...at, width: markerSize, height: markerSize } : [],
   );
