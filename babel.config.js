@@ -1,4 +1,4 @@
-/** Hermes rejects `import.meta`. pdfkit reads it only to find a colour profile that we never use. */
+/** Hermes rejects `import.meta`. pdfkit and zip.js read it only to find files that we never use. */
 const emptyImportMeta = () => ({
   visitor: {
     MetaProperty(path) {
@@ -7,7 +7,18 @@ const emptyImportMeta = () => ({
   },
 });
 
+/** Metro rejects `import(address)`, with which zip.js would load a codec that we never ask for. */
+const refuseImportByAddress = () => ({
+  visitor: {
+    CallExpression(path, { filename }) {
+      if (path.node.callee.type === 'Import' && filename.includes('@zip.js')) {
+        path.replaceWithSourceString("Promise.reject(new Error('Only bundled code can load.'))");
+      }
+    },
+  },
+});
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [emptyImportMeta],
+  plugins: [emptyImportMeta, refuseImportByAddress],
 };

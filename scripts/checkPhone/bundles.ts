@@ -31,9 +31,18 @@ const hermescFolders: Partial<Record<NodeJS.Platform, string>> = {
 export async function bundle(
   entry: string,
   platform: Platform,
+  standIns: Record<string, string> = {},
 ): Promise<{ code: string; modules: Modules }> {
   let modules: Modules = new Map();
-  const config = mergeConfig(await loadConfig(), {
+  const own = await loadConfig();
+  const config = mergeConfig(own, {
+    resolver: {
+      resolveRequest(context, name, platform) {
+        const standIn = standIns[name];
+        if (standIn) return { type: 'sourceFile', filePath: resolve(standIn) };
+        return (own.resolver.resolveRequest ?? context.resolveRequest)(context, name, platform);
+      },
+    },
     maxWorkers: Math.min(4, availableParallelism()),
     reporter: { update() {} },
     serializer: { experimentalSerializerHook: (graph) => void (modules = graph.dependencies) },

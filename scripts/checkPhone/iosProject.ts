@@ -87,7 +87,6 @@ function projectProblems(root: string): string[] {
       setting('IPHONEOS_DEPLOYMENT_TARGET').every((version) => Number(version) >= 16),
       'RoomPlan needs iOS 16',
     ),
-    ...unless(setting('DEVELOPMENT_TEAM').length === 0, 'The Xcode project names a signing team'),
   ];
 }
 

@@ -64,3 +64,7 @@ export const bundleMistakes: [code: string, finding: string][] = [
   ["import '../../src/ui/announce.web';", 'announce.web.ts is not for phones'],
   ["import 'jschardet';", 'into start-up'],
 ];
+
+export const engineMistakes: [code: string, finding: string][] = [
+  ['globalThis.runJobs = async () => structuredClone({});', 'structuredClone is not defined'],
+];

@@ -14,8 +14,9 @@ import { checkAndroidProject, checkPermissions } from './androidProject';
 import { checkAutolinking } from './autolinking';
 import { checkBundle } from './bundles';
 import { checkCodegen } from './codegen';
+import { checkOnBareEngine } from './engine';
 import { checkIosProject } from './iosProject';
-import { bundleMistakes, mistakes, type Mistake } from './mistakes';
+import { bundleMistakes, engineMistakes, mistakes, type Mistake } from './mistakes';
 import { checkNativeMethods } from './nativeMethods';
 import { filesIn, nativePackage, read, unless, type Check } from './project';
 import { checkSyntax } from './syntax';
@@ -36,7 +37,7 @@ async function findings(check: () => ReturnType<Check>): Promise<string[]> {
   try {
     return await check();
   } catch (error) {
-    return [String(error).slice(0, 2000)];
+    return [String((error as Error).stack ?? error).slice(0, 2000)];
   }
 }
 
@@ -93,32 +94,46 @@ async function checkProjects(names: (keyof typeof checks)[]): Promise<void> {
   rmSync(copy, { recursive: true });
 }
 
-async function checkBundles(): Promise<void> {
+async function missedInEntries(
+  check: (entry: string) => Promise<string[]>,
+  planted: [code: string, finding: string][],
+): Promise<string[]> {
   const entry = '.cache/check-phone/mistake.js';
   const problems: string[] = [];
   mkdirSync('.cache/check-phone', { recursive: true });
-  for (const [code, finding] of bundleMistakes) {
+  for (const [code, finding] of planted) {
     writeFileSync(entry, code);
-    problems.push(...isFound(await findings(() => checkBundle(entry, 'ios')), finding));
+    problems.push(...isFound(await findings(() => check(entry)), finding));
   }
+  return problems;
+}
+
+async function checkBundles(): Promise<void> {
+  const problems = await missedInEntries((entry) => checkBundle(entry, 'ios'), bundleMistakes);
   for (const platform of ['ios', 'android'] as const) {
-    problems.push(
-      ...(await findings(() => checkBundle('index.js', platform))).map(
-        (problem) => `${platform}: ${problem}`,
-      ),
-    );
+    const found = await findings(() => checkBundle('index.js', platform));
+    problems.push(...found.map((problem) => `${platform}: ${problem}`));
   }
   report('bundles', problems, bundleMistakes.length);
 }
 
+async function checkEngine(): Promise<void> {
+  const problems = [
+    ...(await missedInEntries(checkOnBareEngine, engineMistakes)),
+    ...(await findings(() => checkOnBareEngine('scripts/checkPhone/heavyJobs.ts'))),
+  ];
+  report('engine', problems, engineMistakes.length);
+}
+
 /** With names, runs only those checks. */
 async function run(only: string[]): Promise<void> {
-  const known = [...Object.keys(checks), 'bundles'];
+  const known = [...Object.keys(checks), 'bundles', 'engine'];
   const unknown = only.filter((name) => !known.includes(name));
   if (unknown.length > 0) return report('arguments', [`The checks are ${known.join(', ')}.`]);
   const isWanted = (name: string): boolean => only.length === 0 || only.includes(name);
   await checkProjects((Object.keys(checks) as (keyof typeof checks)[]).filter(isWanted));
   if (isWanted('bundles')) await checkBundles();
+  if (isWanted('engine')) await checkEngine();
 }
 
 void run(process.argv.slice(2));
