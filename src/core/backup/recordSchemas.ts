@@ -93,6 +93,21 @@ const pin = v.object({
   createdAt: timestamp,
 });
 
+const texts = v.array(v.string());
+const contact = v.object({ id, name: v.string(), role: v.string(), phone: v.string() });
+
+/** The settings whose parts the app reads. One that this version does not know is only carried. */
+const settingValues = new Map<string, v.GenericSchema>([
+  ['aboutHome', v.object({ name: v.string(), address: v.string(), contacts: v.array(contact) })],
+  ['guideAnswers', v.object({ photosLeftOut: texts, codesMasked: texts, absentUtilities: texts })],
+  ['checklistNotHere', texts],
+]);
+
+const setting = v.pipe(
+  v.object({ id, scope: v.literal('home'), value: v.unknown(), fileIds: v.array(fileId) }),
+  v.check((stored) => v.is(settingValues.get(stored.id) ?? v.unknown(), stored.value)),
+);
+
 export const recordsSchema: v.GenericSchema<Records> = v.object({
   rooms: list(room, limits.rooms),
   items: list(item, limits.items),
@@ -107,9 +122,7 @@ export const recordsSchema: v.GenericSchema<Records> = v.object({
       deletedAt: timestamp,
     }),
   ),
-  settings: v.array(
-    v.object({ id, scope: v.literal('home'), value: v.unknown(), fileIds: v.array(fileId) }),
-  ),
+  settings: v.array(setting),
   codes: v.array(
     v.object({
       itemId: id,

@@ -6,6 +6,7 @@ import type { CloudProblem } from '../capabilities/cloud';
 import type { Bytes } from '../capabilities/files';
 import { seal, unseal } from '../codes/secret';
 import { ok, refuse, type Outcome } from '../outcome';
+import { takeTurns } from '../takeTurns';
 import { inflateExactly } from '../zip/inflate';
 import { snapshotPath, type SnapshotName } from './names';
 import { readJson, readRecords } from './readRecords';
@@ -50,6 +51,7 @@ const rowsPerStep = 500;
 async function packRecords(records: Records): Promise<{ packed: Bytes; size: number }> {
   const chunks: Uint8Array[] = [];
   const deflate = new Deflate({ level: 3 }, (chunk) => chunks.push(chunk));
+  const letOthersRun = takeTurns();
   let size = 0;
   const write = (text: string, isLast = false): void => {
     const bytes = encode(text);
@@ -59,7 +61,7 @@ async function packRecords(records: Records): Promise<{ packed: Bytes; size: num
   for (const [index, [table, rows]] of Object.entries(records).entries()) {
     write(`${index === 0 ? '{' : '],'}"${table}":[`);
     for (let at = 0; at < rows.length; at += rowsPerStep) {
-      if (at > 0) await new Promise<void>((resume) => setTimeout(resume, 0));
+      await letOthersRun();
       write((at > 0 ? ',' : '') + JSON.stringify(rows.slice(at, at + rowsPerStep)).slice(1, -1));
     }
   }

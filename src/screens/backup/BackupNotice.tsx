@@ -1,0 +1,25 @@
+import { useAtomValue } from 'jotai';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { backupNotice, type Storage } from '../../core/backup/notice';
+import { useBackupStatus } from '../../state/backup';
+import { homeAtom, useDevice } from '../../state/home';
+import { Button } from '../../ui/Button';
+import { useNavigator } from '../routes';
+
+/** Home's one quiet line. `fallback` stands there when backups need no attention. */
+export function BackupNotice({ fallback = null }: { fallback?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigator();
+  const { erasableStorage, clock } = useDevice();
+  const [storage, setStorage] = useState<Storage>(erasableStorage ? 'erasable' : 'lasting');
+  useEffect(() => {
+    void erasableStorage?.isKept().then((isKept) => isKept || setStorage('erasableUnasked'));
+  }, [erasableStorage]);
+
+  const notice = backupNotice(useAtomValue(homeAtom), useBackupStatus(), storage, clock.now());
+  if (!notice) return fallback;
+  return (
+    <Button kind="quiet" label={t(`backup.notice.${notice}`)} onPress={() => navigate('Backup')} />
+  );
+}
