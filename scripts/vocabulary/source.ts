@@ -24,7 +24,12 @@ export type Problem = {
   origin: string;
 };
 
-export type Source = { groups: Group[]; problems: Problem[] };
+export type Source = {
+  groups: Group[];
+  problems: Problem[];
+  /** Words that mean the same in a problem. */
+  alike: string[][];
+};
 
 const listOf = (text = ''): string[] =>
   text
@@ -54,7 +59,7 @@ function groupsOn(line: string, category: Category, origin: string): Group[] {
 }
 
 export function parseSource(file: string, text: string): Source {
-  const source: Source = { groups: [], problems: [] };
+  const source: Source = { groups: [], problems: [], alike: [] };
   let category: Category = 'other';
   for (const [index, line] of text.split(/\r?\n/).entries()) {
     const origin = `${file}:${index + 1}`;
@@ -63,6 +68,8 @@ export function parseSource(file: string, text: string): Source {
       const named = categories.find((name) => line.trim() === `[${name}]`);
       if (!named) throw new Error(`${origin}: ${line} is not a category.`);
       category = named;
+    } else if (line.startsWith('=')) {
+      source.alike.push(listOf(line.slice(1)));
     } else if (/^[?!]/.test(line)) {
       const [phrasings, helpers] = line.slice(1).split('>').map(listOf);
       if (!phrasings?.length || !helpers?.length) {
@@ -82,6 +89,7 @@ export function readSource(): Source {
   return {
     groups: sources.flatMap(({ groups }) => groups),
     problems: sources.flatMap(({ problems }) => problems),
+    alike: sources.flatMap(({ alike }) => alike),
   };
 }
 

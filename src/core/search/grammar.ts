@@ -40,8 +40,7 @@ export const troubleWords = wordSet(`
   start starting noise noisy funny weird making acting playing`);
 
 const notCues = wordSet(`
-  a an the my our your his her their its it i im ive we me is are was were be been am has have had
-  to of for and with at some do does`);
+  a an the my our your his her their its it i im ive we me is are was were be been am to of for and with at some do does`);
 
 /** The form in which a word of a question is compared with a word of a problem; '' for none. */
 export function cueOf(word: string): string {

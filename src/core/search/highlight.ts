@@ -22,7 +22,7 @@ export type HiddenMatch = {
   excerpt: string;
 };
 
-const excerptReach = 30;
+const excerptReach = 22;
 
 function excerptOf(text: string, matchedWords: ReadonlySet<string>): string | null {
   const pieces = piecesOf(text.replace(/\s+/g, ' '), matchedWords);

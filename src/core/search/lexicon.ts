@@ -103,6 +103,12 @@ export function conceptNamed(name: string): Concept | undefined {
   return senses.find(({ concept }) => concept.label === name)?.concept;
 }
 
+const anyPlace = conceptNamed('part of the home') as Concept;
+
+export function isPlace(concept: Concept): boolean {
+  return concept.ancestors.has(anyPlace);
+}
+
 function firstAtOrAfter(sorted: readonly string[], text: string): number {
   let [low, high] = [0, sorted.length];
   while (low < high) {
@@ -121,6 +127,14 @@ export function sensesStartingWith(start: string, most: number): Sense[] {
   if (end - first > most) return senses;
   for (let position = first; position < end; position++) senses.push(...sensesAt(position, true));
   return senses;
+}
+
+/** The single words of our own names and problems, sorted. */
+export const vocabularySpellings = compiled.spellings.split(' ');
+
+export function spellingsStartingWith(start: string): string[] {
+  const indexOf = (text: string): number => firstAtOrAfter(vocabularySpellings, text);
+  return vocabularySpellings.slice(indexOf(start), indexOf(`${start}~`));
 }
 
 const englishWords = compiled.englishWords.split(' ');

@@ -1,6 +1,7 @@
 // Scores the items whose own text has a word.
+import { fillers } from './grammar';
 import { placeField, slotOf, fieldCount, type Word } from './homeWords';
-import { conceptAt, conceptNamed, sensesOf, type Concept } from './lexicon';
+import { conceptAt, isPlace, sensesOf, type Concept } from './lexicon';
 import type { Term } from './question';
 import type { Reason, Scores } from './scores';
 import type { Entry, SearchIndex } from './searchIndex';
@@ -22,21 +23,23 @@ export class TextMatcher {
   matchTerm(term: Term, scores: Scores, isThing: boolean): void {
     const { words } = this.index;
     const { text, stem } = term;
-    for (const word of words.withStem(stem))
-      this.matchWord(word, term, scores, word.text === text ? 1 : 0.98);
+    const isSmall = fillers.has(text);
+    for (const word of words.withStem(stem)) {
+      this.matchWord(word, term, scores, word.text === text ? 1 : 0.98, isSmall);
+    }
     const isOpen = term.isOpen || (!isThing && text.length > 2 && scores.slots.length === 0);
     if (isOpen && !(hasDigit(text) && scores.slots.length > 0)) {
       const isWhole = isUnspaced(text);
       if (isWhole) this.matched.add(text.charAt(0));
-      const namesOnly = !isWhole && (isThing || text.length < 3 || hasDigit(text));
+      const namesOnly = !isWhole && (isThing || isSmall || text.length < 3 || hasDigit(text));
       for (const word of words.startingWith(text)) {
         const share = (isThing ? 0.5 : 0.75) + (0.15 * text.length) / word.text.length;
         if (word.stem !== stem) this.matchWord(word, term, scores, isWhole ? 1 : share, namesOnly);
       }
     }
-    if (text.length < 3 || hasDigit(text)) return;
-    if (!isThing || text.endsWith('ing')) {
-      for (const word of this.familyOf(text)) this.matchWord(word, term, scores, 0.8);
+    if (isSmall || (text.length < 3 && !hasDigit(text))) return;
+    if ((!isThing || text.endsWith('ing')) && !hasDigit(text)) {
+      for (const word of this.familyOf(text)) this.matchWord(word, term, scores, 0.8, isThing);
     }
     if (scores.best < weights.inName) this.matchSplit(term, scores);
   }
@@ -62,10 +65,10 @@ export class TextMatcher {
   /** Looks for a concept's other names in places and notes: "loft" finds what is in the attic. */
   matchOtherNames(concept: Concept, term: Term, scores: readonly Scores[], share: number): void {
     const byField = term.isPlace ? placeFirstWeights : fieldWeights;
-    for (const { stems, name, isPlace } of textNamesOf(concept)) {
+    for (const { stems, name, namesPlace } of textNamesOf(concept)) {
       const reason: Reason = { kind: 'related', term: name };
       this.forRun(stems, (slot, field) => {
-        if (field === undefined || (isPlace && field !== placeField)) return;
+        if (field === undefined || (namesPlace && field !== placeField)) return;
         for (const each of scores) each.raise(slot, (byField[field] as number) * share, reason);
       });
     }
@@ -108,7 +111,7 @@ export class TextMatcher {
 
   /** "Bandaids" finds "Band-Aids". */
   private matchSplit({ stem }: Term, scores: Scores): void {
-    for (let cut = 1; cut < Math.min(stem.length - 1, 12); cut++) {
+    for (let cut = 1; cut < Math.min(stem.length, 12); cut++) {
       const stems = [singular(stem.slice(0, cut)), stem.slice(cut)];
       this.forRun(stems, (slot, field) => {
         scores.raise(slot, field === undefined ? weights.inName : (fieldWeights[field] as number));
@@ -153,21 +156,25 @@ function hasRun(words: readonly Word[], stems: readonly string[]): boolean {
   return false;
 }
 
-type TextName = { name: string; stems: string[]; isPlace: boolean };
+type TextName = { name: string; stems: string[]; namesPlace: boolean };
 const textNames = new Map<Concept, TextName[]>();
 
 /** The names that are safe to look for in free text, where "stick" is seldom a walking stick. */
 function textNamesOf(concept: Concept): TextName[] {
   let names = textNames.get(concept);
   if (!names) {
-    const isPlace = concept.ancestors.has(conceptNamed('part of the home') as Concept);
-    names = [concept, ...concept.placeKindIds.map(conceptAt)]
-      .flatMap((kind) => kind.names)
-      .map((name) => ({ name, stems: splitWords(name).map(singular), isPlace }))
-      .filter(({ stems }) => {
+    const namesPlace = isPlace(concept);
+    names = [concept, ...concept.placeKindIds.map(conceptAt)].flatMap((kind) =>
+      kind.names.flatMap((name, order) => {
+        const stems = splitWords(name).map(singular);
         const sense = sensesOf(stems.join(''))[0];
-        return isPlace || (sense?.concept === concept && sense.weight === 1);
-      });
+        const isClear =
+          sense?.concept === concept && sense.weight === 1 && (order < 3 || stems.length > 1);
+        if (!namesPlace && !isClear) return [];
+        const spacings = stems.length > 1 ? [stems, [stems.join('')]] : [stems];
+        return spacings.map((spaced) => ({ name, stems: spaced, namesPlace }));
+      }),
+    );
     textNames.set(concept, names);
   }
   return names;

@@ -1,7 +1,7 @@
 // Finds the vocabulary's names in a run of words, for item names and questions alike.
 import { fillers } from './grammar';
 import { sensesOf, type Concept, type Sense } from './lexicon';
-import { phraseKey, splitWords } from './words';
+import { phraseKey } from './words';
 
 export type Token = { text: string; stem: string };
 
@@ -43,7 +43,7 @@ const nameKeys = new Map<Concept, readonly string[]>();
 function keysOf(concept: Concept): readonly string[] {
   let keys = nameKeys.get(concept);
   if (!keys) {
-    keys = concept.names.slice(0, 5).map((name) => phraseKey(splitWords(name)));
+    keys = concept.names.slice(0, 5).map((name) => phraseKey(name.split(/[ /-]/)));
     nameKeys.set(concept, keys);
   }
   return keys;

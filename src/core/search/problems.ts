@@ -13,9 +13,18 @@ export type ProblemMatch = {
   /** From 0 to 1: how much of the question this problem accounts for. */
   fit: number;
   isBareWord: boolean;
+  /** A bit for each word of the question that it accounts for. */
+  mask: number;
 };
 
 const helperLines = compiled.problems.split(' ');
+/** "Clogged" also stands for "blocked". */
+const alikeCues = new Map(
+  compiled.alikeCues.split('\n').flatMap((line) => {
+    const cues = line.split(' ');
+    return cues.map((cue) => [cue, cues] as const);
+  }),
+);
 let phrasingsByCue: Map<string, Phrasing[]> | undefined;
 
 /** A phrasing is listed under its first cue only, since it needs all of them. */
@@ -47,17 +56,24 @@ function otherCuesOf(concept: Concept): readonly string[] {
   return cues;
 }
 
-const maskOf = ({ start, end }: Phrase): number => (1 << end) - (1 << start);
+export const maskOf = ({ start, end }: Phrase): number => (1 << end) - (1 << start);
 
-/** Each cue in the question, with a bit for each word that it stands for. */
-function cuesIn({ terms, phrases }: Reading): Map<string, { mask: number; isOwn: boolean }> {
-  const cues = new Map<string, { mask: number; isOwn: boolean }>();
+/** Each cue in a question, with a bit for each word that it stands for. */
+type Cues = Map<string, { mask: number; isOwn: boolean }>;
+
+function cuesIn({ terms, phrases }: Reading): Cues {
+  const cues: Cues = new Map();
   for (const phrase of phrases) {
     const sense = phrase.senses[0];
     const others = sense && sense.weight > 0.9 ? otherCuesOf(sense.concept) : [];
     for (const cue of others) cues.set(cue, { mask: maskOf(phrase), isOwn: false });
   }
-  terms.forEach(({ text }, index) => cues.set(cueOf(text), { mask: 1 << index, isOwn: true }));
+  const own = terms.map(({ text }) => cueOf(text));
+  own.forEach((cue, index) => {
+    for (const alike of alikeCues.get(cue) ?? [])
+      cues.set(alike, { mask: 1 << index, isOwn: true });
+  });
+  own.forEach((cue, index) => cues.set(cue, { mask: 1 << index, isOwn: true }));
   return cues;
 }
 
@@ -71,56 +87,69 @@ export function isSentence({ terms, phrases }: Reading): boolean {
   });
 }
 
-export function problemsIn(reading: Reading): ProblemMatch[] {
+/** The words of the question that a phrasing accounts for, or none if it lacks one of its cues. */
+function wordsMatching(
+  { cues: wanted }: Phrasing,
+  cues: Cues,
+): { mask: number; borrowed: number } | null {
+  let [mask, borrowed] = [0, 0];
+  for (const cue of wanted) {
+    const found = cues.get(cue);
+    if (!found || mask & found.mask) return null;
+    mask |= found.mask;
+    if (!found.isOwn) borrowed++;
+  }
+  return borrowed < wanted.length ? { mask, borrowed } : null;
+}
+
+/** The fire in "fire pit" and the rain in "rain chain" are part of a name, and no problem. */
+function isPartOfName(
+  reading: Reading,
+  mask: number,
+  unexplained: number,
+  isOneWord: boolean,
+): boolean {
   const { terms, phrases } = reading;
+  const cutsName = phrases.some((phrase) => maskOf(phrase) & mask && maskOf(phrase) & unexplained);
+  if (cutsName) return isOneWord || phrases.length === 1;
+  const last = phrases.at(-1);
+  if (!isOneWord || !last?.senses.length || mask !== (1 << last.start) >> 1) return false;
+  return !/(ing|ed|en|y)$/.test(terms[last.start - 1]?.text ?? '') && !isSentence(reading);
+}
+
+function weightOf({ terms }: Reading, mask: number): number {
+  return terms.reduce((sum, { isNeeded, text }, index) => {
+    if (!(mask & (1 << index))) return sum;
+    return sum + (!isNeeded ? 0.15 : negations.has(text) || troubleWords.has(text) ? 0.6 : 1);
+  }, 0);
+}
+
+export function problemsIn(reading: Reading): ProblemMatch[] {
   const cues = cuesIn(reading);
-  const weightOf = (mask: number): number =>
-    terms.reduce((sum, { isNeeded, text }, index) => {
-      if (!(mask & (1 << index))) return sum;
-      return sum + (!isNeeded ? 0.15 : negations.has(text) || troubleWords.has(text) ? 0.6 : 1);
-    }, 0);
-  const needed = terms.reduce((mask, { isNeeded }, index) => mask | (Number(isNeeded) << index), 0);
-  const last = phrases.filter((phrase) => maskOf(phrase) & needed).at(-1);
-
-  const fitOf = ({ cues: wanted, isAlone }: Phrasing): number => {
-    let mask = 0;
-    let borrowed = 0;
-    for (const cue of wanted) {
-      const found = cues.get(cue);
-      if (!found || mask & found.mask) return 0;
-      mask |= found.mask;
-      if (!found.isOwn) borrowed++;
-    }
+  const needed = reading.terms.reduce(
+    (mask, { isNeeded }, index) => mask | (Number(isNeeded) << index),
+    0,
+  );
+  const best = new Map<number, Omit<ProblemMatch, 'helpers'>>();
+  for (const phrasing of [...cues.keys()].flatMap(phrasingsStarting)) {
+    const match = wordsMatching(phrasing, cues);
+    if (!match || !(match.mask & needed)) continue;
+    const { mask, borrowed } = match;
     const unexplained = needed & ~mask;
-    if (borrowed === wanted.length || !(mask & needed) || (isAlone && unexplained)) return 0;
-    // The fire in "fire pit" and the snow in "snow globe" are not problems.
-    const splitsName = phrases.some(
-      (phrase) => maskOf(phrase) & mask && maskOf(phrase) & unexplained,
-    );
-    const describesThing =
-      wanted.length === 1 &&
-      last !== undefined &&
-      last.senses.length > 0 &&
-      mask === (1 << last.start) >> 1 &&
-      !/(ing|ed|en|y)$/.test(terms[last.start - 1]?.text ?? '') &&
-      !isSentence(reading);
-    if ((splitsName && wanted.length < 2) || describesThing) return 0;
-    if (splitsName && phrases.length === 1) return 0;
-    const share = weightOf(mask) / weightOf(mask | needed);
-    return share * (1 - borrowed * 0.08) * (wanted.length > 1 ? 1 : 0.92);
-  };
-
-  const best = new Map<number, { fit: number; isBareWord: boolean }>();
-  for (const cue of cues.keys()) {
-    for (const phrasing of phrasingsStarting(cue)) {
-      const fit = fitOf(phrasing);
-      if (fit > (best.get(phrasing.problem)?.fit ?? 0)) {
-        best.set(phrasing.problem, { fit, isBareWord: phrasing.isAlone });
-      }
+    const isOneWord = phrasing.cues.length === 1;
+    if ((phrasing.isAlone && unexplained) || isPartOfName(reading, mask, unexplained, isOneWord))
+      continue;
+    const share = weightOf(reading, mask) / weightOf(reading, mask | needed);
+    const fit = share * (1 - borrowed * 0.08) * (isOneWord ? 0.92 : 1);
+    if (fit > (best.get(phrasing.problem)?.fit ?? 0)) {
+      best.set(phrasing.problem, { fit, mask, isBareWord: phrasing.isAlone });
     }
   }
   const top = Math.max(...[...best.values()].map(({ fit }) => fit));
+  const hasBareWord = [...best.values()].some(({ isBareWord, fit }) => isBareWord && fit === top);
   return [...best]
-    .filter(([, { fit }]) => fit >= top * 0.6)
+    .filter(([, { fit, isBareWord }]) =>
+      hasBareWord ? isBareWord : !isBareWord && fit >= top * 0.6,
+    )
     .map(([problem, match]) => ({ ...match, helpers: idsIn(helperLines[problem]).map(conceptAt) }));
 }

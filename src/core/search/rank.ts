@@ -1,17 +1,19 @@
 // Scores every item against one reading of a question. docs/search.md explains the steps.
 import { describers, negations, placeWords, troubleWords, vagueNouns } from './grammar';
-import { sensesStartingWith } from './lexicon';
+import { isPlace, sensesStartingWith } from './lexicon';
 import { forKinds, isPlainly, matchNearMisses, matchSenses } from './matchMeaning';
 import { weights, type TextMatcher } from './matchText';
 import { compoundOf, phraseAt, subjectOf, type Phrase } from './phrases';
-import { isSentence, problemsIn } from './problems';
+import { isSentence, maskOf, problemsIn } from './problems';
 import type { Reading, Term } from './question';
 import { Scores, type Reason } from './scores';
 import type { Entry, SearchIndex } from './searchIndex';
-import { hasDigit } from './words';
+import { hasDigit, isUnspaced } from './words';
 
 const helps: Reason = { kind: 'helps', term: '' };
 const mostCompletions = 60;
+/** Only an item that is the thing asked for, or a kind of it, scores more. */
+const sameThingScore = 4;
 
 export class Ranking {
   /** For each word of the question, how well each item has it as text, and by meaning. */
@@ -19,7 +21,6 @@ export class Ranking {
   private readonly meant: Scores[];
   private readonly needed: number[];
   private readonly things: Phrase[];
-  private hasProblem = false;
 
   constructor(
     private readonly index: SearchIndex,
@@ -41,10 +42,14 @@ export class Ranking {
     this.matchText();
     this.matchMeaning();
     this.addCovering(this.needed, 1);
-    this.addHelpers();
+    const explained = this.addHelpers();
+    if (this.things.length < 2 || !(explained || isSentence(this.reading))) return;
     // "The printer is jammed" is at least about the printer.
-    if (this.things.length > 1 && (this.hasProblem || isSentence(this.reading))) {
-      for (const thing of this.things) this.addNamedBy(thing, 0.8, () => true);
+    for (const thing of this.things) {
+      const { text, isPlace: saysWhere } = this.reading.terms[thing.start] as Term;
+      const isAside =
+        (saysWhere && thing !== this.things[0]) || troubleWords.has(text) || negations.has(text);
+      if (!isAside && !(maskOf(thing) & explained)) this.addNamedBy(thing, 0.8, () => true);
     }
   }
 
@@ -55,11 +60,15 @@ export class Ranking {
     if (!head) return;
     const dropped = this.things.filter((thing) => thing !== head && !terms[thing.start]?.isPlace);
     const names = dropped.some(({ key, senses }) => senses.length > 0 && !describers.has(key));
-    if (!names) matchNearMisses(this.index, head.senses, trust, this.result);
-    if (this.things.length === 1 || dropped.some(({ key }) => hasDigit(key))) return;
+
     const isSameThing = (slot: number): boolean =>
       head.senses.some(({ concept }) => isPlainly(this.index, slot, concept));
-    this.addNamedBy(head, 0.55, names ? isSameThing : () => true);
+    const found = this.result.slots.length;
+    if (this.things.length > 1 && !dropped.some(({ key }) => hasDigit(key) || isUnspaced(key))) {
+      this.addNamedBy(head, 0.6, names ? isSameThing : () => true);
+    }
+    if (!names && this.result.slots.length === found)
+      matchNearMisses(this.index, head.senses, trust, this.result);
   }
 
   private matchText(): void {
@@ -71,8 +80,8 @@ export class Ranking {
         if (start < 0 || !term.isNeeded) continue;
         const [run, scores] = [terms.slice(start, at + 1), this.typed.slice(start, at + 1)];
         this.text.matchJoined(run, scores);
-        const isPlace = placeWords.has(run[0]?.text ?? '');
-        if (isPlace || (run.length === 2 && run[0]?.isNeeded))
+        const saysWhere = placeWords.has(run[0]?.text ?? '');
+        if (saysWhere || (run.length === 2 && run[0]?.isNeeded))
           this.text.matchSideBySide(run, scores);
       }
     });
@@ -90,7 +99,7 @@ export class Ranking {
       for (const { concept, weight } of thing.senses) {
         this.text.matchOtherNames(concept, term, scores, weight * 0.85);
       }
-      if (thing.end - thing.start > 1) {
+      if (thing.end - thing.start > 1 && !thing.senses.some(({ concept }) => isPlace(concept))) {
         for (let at = thing.start; at < thing.end; at++)
           this.matchPhrase(phraseAt(terms, at, at + 1), 0.6);
       }
@@ -105,8 +114,14 @@ export class Ranking {
   }
 
   private matchPhrase(phrase: Phrase, share: number): void {
-    const words = this.reading.terms.slice(phrase.start, phrase.end).map(({ text }) => text);
-    matchSenses(this.index, phrase.senses, words.join(' '), share, this.scoresOf(phrase));
+    matchSenses(this.index, phrase.senses, this.textOf(phrase), share, this.scoresOf(phrase));
+  }
+
+  private textOf({ start, end }: Phrase): string {
+    return this.reading.terms
+      .slice(start, end)
+      .map(({ text }) => text)
+      .join(' ');
   }
 
   /** "Flashl" and "fuse b" are on the way to a name. */
@@ -173,28 +188,29 @@ export class Ranking {
   private addNamedBy(thing: Phrase, share: number, accepts: (slot: number) => boolean): void {
     const words = this.needed.filter((at) => at >= thing.start && at < thing.end);
     const isNamed = (slot: number): boolean =>
-      words.every((at) =>
-        thing.senses.length > 0
-          ? (this.meant[at] as Scores).of(slot) > weights.category
-          : (this.typed[at] as Scores).of(slot) >= weights.inName && !this.isCommonWord(at),
+      words.every(
+        (at) =>
+          (this.meant[at] as Scores).of(slot) > weights.category ||
+          ((this.typed[at] as Scores).of(slot) > weights.category && !describers.has(thing.key)),
       );
     this.addCovering(words, share, (slot) => isNamed(slot) && accepts(slot));
   }
 
-  private isCommonWord(at: number): boolean {
-    const term = this.reading.terms[at] as Term;
-    return describers.has(term.text) || troubleWords.has(term.text) || negations.has(term.text);
-  }
-
-  private addHelpers(): void {
+  /** Returns a bit for each word that a problem accounts for. */
+  private addHelpers(): number {
+    let explained = 0;
     const best = this.result.best / this.reading.trust;
-    const named = this.things.length === 1 && best > weights.name;
-    for (const { helpers, fit, isBareWord } of problemsIn(this.reading)) {
+    const isFound = this.things.length === 1 && best > sameThingScore;
+    for (const { helpers, fit, isBareWord, mask } of problemsIn(this.reading)) {
       // "Smoke d" is on its way to a detector, and is no fire.
       if (fit < 0.7 && best > weights.category) continue;
-      this.hasProblem = true;
-      // A thing called by the very words comes before what helps with them.
-      const top = isBareWord ? 7 : named ? 4 : 2.5 + fit * 4;
+      // Someone who asks for the vacuum does not want the mop.
+      if (isFound && !isBareWord) continue;
+      explained |= mask;
+      const top = isBareWord ? 7 : 2.5 + fit * 4;
+      const reason: Reason = isBareWord
+        ? { kind: 'kindOf', term: this.textOf(this.things[0] as Phrase) }
+        : helps;
       let rank = 0;
       for (const helper of helpers) {
         const score = (top - Math.min(rank * 0.2, 1)) * this.reading.trust;
@@ -203,16 +219,20 @@ export class Ranking {
           if (link.role !== 'is' || link.weight < 0.7) return;
           isInHome = true;
           const sure = 0.6 + 0.4 * link.weight - steps * 0.01;
-          this.result.raise(slot, score * sure + this.agreement(slot), helps);
+          this.result.raise(slot, score * sure + this.agreement(slot), reason);
         });
         if (isInHome) rank++;
       }
     }
+    return explained;
   }
 
-  /** "Cat is sick" prefers the medicine that mentions the cat. */
+  /** Of the things that help with "the furnace is out", the furnace comes first. */
   private agreement(slot: number): number {
-    const agreeing = this.needed.filter((at) => (this.typed[at] as Scores).of(slot) > 0);
-    return Math.min(agreeing.length, 2) * 0.05;
+    const strengths = this.needed.map((at) => (this.typed[at] as Scores).of(slot));
+    const isNamed = this.needed.some(
+      (at) => (this.meant[at] as Scores).reasons.get(slot)?.kind === 'otherName',
+    );
+    return isNamed && this.things.length > 1 ? 0.5 : Math.max(...strengths) * 0.04;
   }
 }

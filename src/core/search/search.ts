@@ -1,7 +1,8 @@
 // Answers a typed question from the index.
 import type { Item } from '../home/types';
+import { Corrections } from './corrections';
 import { TextMatcher, weights } from './matchText';
-import { correctedReadings, readingOf, type Reading } from './question';
+import { readingOf, type Reading } from './question';
 import { Ranking } from './rank';
 import { Scores, type Reason } from './scores';
 import type { Entry, SearchIndex } from './searchIndex';
@@ -47,6 +48,28 @@ function bestOf(
     .slice(0, limit);
 }
 
+/** Each step is tried only while nothing has matched well. */
+function scoreAll(index: SearchIndex, text: TextMatcher, asTyped: Reading): Scores {
+  const scores = new Scores(index.entries.length);
+  if (asTyped.terms.length === 0) return scores;
+  const rank = (reading: Reading): Ranking => {
+    const ranking = new Ranking(index, text, reading, scores);
+    ranking.addMatches();
+    return ranking;
+  };
+  const rankings = [rank(asTyped)];
+  if (scores.best >= weights.name) return scores;
+
+  const corrections = new Corrections(asTyped, index.words);
+  const corrected = corrections.likelyReadings();
+  rankings.push(...corrected.map(rank));
+  if (scores.slots.length === 0) corrections.lastTryReadings().forEach(rank);
+  if (scores.best < weights.category * (corrected[0]?.trust ?? 1)) {
+    for (const ranking of rankings.slice(0, 2)) ranking.addNearMisses();
+  }
+  return scores;
+}
+
 export function search(
   index: SearchIndex,
   question: string,
@@ -54,26 +77,7 @@ export function search(
 ): Results {
   const words = splitWords(question).slice(0, mostWords);
   const text = new TextMatcher(index);
-  const scores = new Scores(index.entries.length);
-  const rank = (reading: Reading): Ranking => {
-    const ranking = new Ranking(index, text, reading, scores);
-    ranking.addMatches();
-    return ranking;
-  };
-
-  if (words.length > 0) {
-    const asTyped = readingOf(words, !/[\s?.!]$/.test(question));
-    const rankings = [rank(asTyped)];
-    const isWeak = scores.best < weights.category;
-    const corrected =
-      scores.best < weights.name ? correctedReadings(asTyped, index.words, false) : [];
-    rankings.push(...corrected.map(rank));
-    if (scores.slots.length === 0) correctedReadings(asTyped, index.words, true).forEach(rank);
-    if (isWeak && scores.best < weights.category * (corrected[0]?.trust ?? 1)) {
-      for (const ranking of rankings.slice(0, 2)) ranking.addNearMisses();
-    }
-  }
-
+  const scores = scoreAll(index, text, readingOf(words, !/[\s?.!]$/.test(question)));
   const itemAt = (slot: number): Item => (index.entries[slot] as Entry).item;
   const slots = accepts ? scores.slots.filter((slot) => accepts(itemAt(slot))) : scores.slots;
   return {

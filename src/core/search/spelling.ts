@@ -75,13 +75,14 @@ const [addedLetterExtra, swappedPairCost, byEarCost, unfinishedCost] = [0.12, 0.
 function distance(typed: Letters, word: Letters, limit: number, isUnfinished = false): number {
   const { codes, gaps } = word;
   const columns = codes.length;
+  const typedLength = typed.codes.length;
   for (let column = 0; column < columns; column++) {
     table[column + 1] = (table[column] as number) + (gaps[column] as number);
   }
   let rowBest = 0;
   let before = 0;
   let cell = 0;
-  for (let row = 0; row < typed.codes.length; row++) {
+  for (let row = 0; row < typedLength; row++) {
     const letter = typed.codes[row] as number;
     const added = (typed.gaps[row] as number) + addedLetterExtra;
     cell = (row + 1) * width;
@@ -106,7 +107,8 @@ function distance(typed: Letters, word: Letters, limit: number, isUnfinished = f
       table[cell] = cost;
       if (cost < rowBest) rowBest = cost;
     }
-    if (rowBest > limit && lastRowBest + swappedPairCost > limit) return Infinity;
+    const maySwap = lastRowBest + swappedPairCost <= limit;
+    if (rowBest > limit && !maySwap) return Infinity;
     before = letter;
   }
   return isUnfinished ? rowBest + unfinishedCost : (table[cell] as number);
@@ -187,8 +189,11 @@ export class SpellingList<Word extends Spelling> {
           continue;
         if (!accepts(word)) continue;
         const start = word.text[0] === text[0] ? 0 : startsAlike ? 0.15 : 0.35;
-        const byLetter = distance(typed.letters, word.letters, limit + 1) + start;
-        const byEar = startsAlike ? distance(typed.sound, word.sound, limit) + byEarCost : byLetter;
+        const byEar = startsAlike
+          ? distance(typed.sound, word.sound, limit - byEarCost) + byEarCost
+          : Infinity;
+        const letterLimit = byEar <= limit ? Math.max(limit, byEar + 1.5) : limit - start;
+        const byLetter = distance(typed.letters, word.letters, letterLimit) + start;
         const cost = Math.min(byLetter, byEar * 0.7 + Math.min(byLetter, byEar + 1.5) * 0.3);
         if (cost <= limit) found.push({ text: word.text, cost });
       }

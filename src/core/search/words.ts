@@ -83,7 +83,7 @@ export function singular(word: string): string {
   const odd = oddPlurals.get(word);
   if (odd) return odd;
   if (word.length > 4 && word.endsWith('ie')) return `${word.slice(0, -2)}y`;
-  if (word.length < 3 || !word.endsWith('s')) return word;
+  if (!word.endsWith('s') || (word.length < 3 && !hasDigit(word))) return word;
   if (word.endsWith('ss') || onlyLookPlural.has(word)) return word;
   if (!word.endsWith('es')) return word.slice(0, -1);
   if (word.length > 4 && word.endsWith('ies')) return `${word.slice(0, -3)}y`;
@@ -100,7 +100,8 @@ const oddVerbs = wordMap(`
   fell:fall fallen:fall bit:bite bitten:bite stung:sting lost:lose forgot:forget forgotten:forget
   went:go gone:go going:go goes:go ran:run tore:tear torn:tear stole:steal stolen:steal fed:feed
   threw:throw thrown:throw dying:die died:die hung:hang dug:dig ate:eat eaten:eat made:make
-  took:take taken:take came:come got:get caught:catch bled:bleed smelt:smell woke:wake`);
+  took:take taken:take came:come got:get caught:catch bled:bleed smelt:smell woke:wake
+  has:have had:have having:have`);
 
 /** What "leak", "leaks", "leaking", "leaked" and "leaky" share. It need not be a word. */
 export function root(word: string): string {
