@@ -1,4 +1,5 @@
-import { Uint8ArrayReader, Writer, ZipWriter } from '@zip.js/zip.js/lib/zip-core-custom.js';
+// The library's build for React Native, on every platform. It needs no WebAssembly.
+import { Uint8ArrayReader, Writer, ZipWriter } from '@zip.js/zip.js/index-native.cjs';
 import type { Bytes, Files, FileWriter } from '../capabilities/files';
 
 /** Adds one file. Wait for it before adding the next. A name may be used once. */
