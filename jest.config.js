@@ -7,6 +7,8 @@ const esmPackages = [
   '@noble',
   '@scure',
   '@zip\\.js',
+  'fast-png',
+  'iobuffer',
   'hucre',
   'iconv-lite',
   'lucide-react-native',

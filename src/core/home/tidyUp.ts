@@ -1,3 +1,4 @@
+import { forgetExpiredHomes } from '../backup/replacedHomes';
 import { pruneDrafts } from './drafts';
 import { deleteExpired } from './recentlyDeleted';
 import type { HomeStore } from './store';
@@ -6,5 +7,6 @@ import type { HomeStore } from './store';
 export async function tidyUp(store: HomeStore): Promise<void> {
   await store.change(deleteExpired);
   await store.change(pruneDrafts);
+  await store.change(forgetExpiredHomes);
   await store.sweepFiles().catch(() => undefined);
 }

@@ -8,6 +8,7 @@ import { Button, ButtonRow } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { ListScreen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { BackupNotice } from '../backup/BackupNotice';
 import { useNavigator } from '../routes';
 import { ChecklistOffer } from '../setup/ChecklistOffer';
 import { DueNotice } from '../upkeep/DueNotice';
@@ -78,7 +79,7 @@ export function HomeScreen(): ReactNode {
       </ButtonRow>
       <UnfinishedItem />
       <ChecklistOffer />
-      <DueNotice />
+      <BackupNotice fallback={<DueNotice />} />
       <Text kind="heading">{t('home.rooms')}</Text>
     </ListScreen>
   );

@@ -18,8 +18,6 @@ type Props = {
   hidesRoom?: boolean;
   /** One more line, such as why a search found it or its pin's number. */
   remark?: string;
-  /** Drawn over the row's corner. The remark must say the same in words. */
-  badge?: ReactNode;
   /** Draws a piece of the item's own text, to highlight words in it. */
   mark?(text: string): ReactNode;
   /** Opens the item unless given. */
@@ -28,7 +26,7 @@ type Props = {
 
 /** An item in a list: its picture, name, where text and room. */
 export function ItemRow(props: Props): ReactNode {
-  const { item, hidesRoom, remark, badge, mark = (text: string) => text, onPress } = props;
+  const { item, hidesRoom, remark, mark = (text: string) => text, onPress } = props;
   const { t } = useTranslation();
   const navigation = useNavigator();
   const wholePlace = usePlace(item);
@@ -37,32 +35,25 @@ export function ItemRow(props: Props): ReactNode {
   const where = borrower ? t('item.lentTo', { name: borrower }) : item.whereText;
 
   return (
-    <View>
-      <Row
-        title={item.name}
-        detail={[where, place, remark].filter(Boolean).join(', ')}
-        onPress={onPress ?? (() => navigation.navigate('ItemDetail', { itemId: item.id }))}
-        leading={<Thumbnail item={item} />}
-      >
-        <Text face="bold">{mark(item.name)}</Text>
-        {where ? <Text>{mark(where)}</Text> : null}
-        {place ? (
-          <Text kind="small" tone="inkSoft">
-            {mark(place)}
-          </Text>
-        ) : null}
-        {remark ? (
-          <Text kind="small" tone="primary">
-            {remark}
-          </Text>
-        ) : null}
-      </Row>
-      {badge ? (
-        <View aria-hidden style={styles.badge}>
-          {badge}
-        </View>
+    <Row
+      title={item.name}
+      detail={[where, place, remark].filter(Boolean).join(', ')}
+      onPress={onPress ?? (() => navigation.navigate('ItemDetail', { itemId: item.id }))}
+      leading={<Thumbnail item={item} />}
+    >
+      <Text face="bold">{mark(item.name)}</Text>
+      {where ? <Text>{mark(where)}</Text> : null}
+      {place ? (
+        <Text kind="small" tone="inkSoft">
+          {mark(place)}
+        </Text>
       ) : null}
-    </View>
+      {remark ? (
+        <Text kind="small" tone="primary">
+          {remark}
+        </Text>
+      ) : null}
+    </Row>
   );
 }
 
@@ -86,5 +77,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 10,
   },
-  badge: { position: 'absolute', top: 4, start: 4, pointerEvents: 'none' },
 });
