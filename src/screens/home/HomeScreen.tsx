@@ -79,7 +79,8 @@ export function HomeScreen(): ReactNode {
       </ButtonRow>
       <UnfinishedItem />
       <ChecklistOffer />
-      <BackupNotice fallback={<DueNotice />} />
+      <DueNotice />
+      <BackupNotice />
       <Text kind="heading">{t('home.rooms')}</Text>
     </ListScreen>
   );
