@@ -9,9 +9,13 @@ const defaultPort = 4663;
 const help = `Home Guide remembers where things are in your home.
 
 Usage:
-  home-guide [serve]     Serve the app to this computer, at http://localhost:${defaultPort}/
-  home-guide --version   Print the version
-  home-guide --help      Print this help
+  home-guide [serve]
+      Serve the app to this computer, at http://localhost:${defaultPort}/
+  home-guide open BACKUP OUT_DIR
+      Write a backup file or folder out as plain photos and home.json.
+      It reads the recovery words from standard input.
+  home-guide --version
+  home-guide --help
 
 PORT chooses another port. A browser keeps a separate home for each port, so
 use the same one every time.`;
@@ -37,6 +41,7 @@ async function serveApp(): Promise<void> {
 async function main([command = 'serve', ...args]: string[]): Promise<void> {
   if ([command, ...args].some((arg) => arg === '--help' || arg === '-h')) return console.log(help);
   if (command === '--version' || command === '-v') return console.log(version);
+  if (command === 'open') return (await import('./open')).run(args);
   if (command === 'serve' && args.length === 0) return serveApp();
   throw new Error(`Unknown command: ${process.argv.slice(2).join(' ')}\n\n${help}`);
 }

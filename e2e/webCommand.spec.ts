@@ -1,7 +1,7 @@
 // The `home-guide` command as it is packed: two things in a folder, with no other package nearby.
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { serve } from '../cli/serve';
@@ -12,9 +12,10 @@ import { expect, test } from './support/test';
 let installed: string;
 let command: string;
 
-const run = (args: string[], env = {}) =>
+const run = (args: string[], env = {}, input = '') =>
   spawnSync(process.execPath, [command, ...args], {
     env: { ...process.env, ...env },
+    input,
     encoding: 'utf8',
     timeout: 30_000,
   });
@@ -58,4 +59,17 @@ test('home-guide serves only the app, and a busy port is an error', async () => 
   } finally {
     server.kill();
   }
+});
+
+test('home-guide open turns a backup into plain files', () => {
+  const [home, backup, out] = ['set.json', 'backup.zip', 'out'].map((name) =>
+    join(installed, name),
+  );
+  writeFileSync(home!, JSON.stringify({ items: [{ id: 'a', name: 'Stopcock' }], queries: [] }));
+  const makeBackup = ['run', '-s', 'try', '--', 'backup', home!, backup!];
+  const words = execFileSync('npm', makeBackup, { cwd: projectFolder, encoding: 'utf8' });
+
+  expect(run(['open', backup!, out!], {}, 'wrong words')).toMatchObject({ status: 1 });
+  expect(run(['open', backup!, out!], {}, words)).toMatchObject({ status: 0, stderr: '' });
+  expect(readFileSync(join(out!, 'home.json'), 'utf8')).toContain('Stopcock');
 });
