@@ -59,8 +59,10 @@ export const upkeep = {
     tidyTitle: 'Clear away the old place?',
     pins_one: 'The pin that marks the old spot will be removed.',
     pins_other: 'The {{count}} pins that mark the old spot will be removed.',
-    photos_one: 'If this photo shows the old place, it could mislead you.',
-    photos_other: 'If these photos show the old place, they could mislead you.',
+    photos_one:
+      'If this photo shows the old place, it could mislead you. A removed photo is gone for good.',
+    photos_other:
+      'If these photos show the old place, they could mislead you. A removed photo is gone for good.',
     oldPhoto: 'Old photo {{number}}',
     keepPhoto_one: 'Keep this photo',
     keepPhoto_other: 'Keep photo {{number}}',
@@ -130,7 +132,7 @@ export const upkeep = {
   calendar: {
     add: 'Add to my calendar',
     explanation:
-      'Open this file with your calendar. It will remind you at 9 in the morning each time. It holds the name and what to do, but not where the thing is.',
+      'Save this file, then open it with your calendar. You will get an alert at 9 in the morning each time. The file does not say where the thing is.',
     fileName: 'Reminder {{name}}',
     eventTitle: '{{name}}: {{task}}',
     eventDescription: 'When it is done, tap Done in Home Guide: {{link}}',
@@ -139,7 +141,7 @@ export const upkeep = {
     title: 'Print labels',
     action: 'Print a label',
     introduction:
-      'Large tags for valves, boxes and cupboard doors. Point your phone’s camera at one to open that thing here.',
+      'Large tags for valves, boxes and cupboard doors. Each has a square code that opens its thing when you scan it with this device.',
     addItem: 'Add a thing',
     addRoom: 'Add a whole room',
     chooseItem: 'Which thing needs a label?',
@@ -165,9 +167,3 @@ export const upkeep = {
     tooManyLabels: `You can make ${mostLabels} labels at a time. Add fewer things.`,
   },
 } as const;
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    interpolationFormatTypeMap: { day: Date; moment: Date };
-  }
-}

@@ -5,16 +5,19 @@ import { markItem } from './marks';
 
 const nowhere = { whereText: '', roomName: '', containerName: '', lentTo: '' };
 
-const saysSomething = ({ until, ...words }: EarlierPlace): boolean =>
-  Object.values(words).some(Boolean);
-
 /** The entry for a loan that ends now. None if the item is not lent. */
 export function endedLoan({ now }: Edit, { lentTo }: Item): EarlierPlace[] {
   return lentTo ? [{ ...nowhere, lentTo, until: now }] : [];
 }
 
-/** The entry for the place that an item leaves now. None if that was never written down. */
-export function leftPlace({ home, now }: Edit, item: Item): EarlierPlace[] {
+/** The entry for the place that an item leaves now. None if that says nothing new. */
+export function leftPlace(
+  { home, now }: Edit,
+  item: Item,
+  newRoomId: string | null,
+): EarlierPlace[] {
+  const leavesRoom = item.roomId !== null && item.roomId !== newRoomId;
+  if (!item.whereText && !item.containerId && !leavesRoom) return [];
   const place = {
     ...nowhere,
     whereText: item.whereText,
@@ -22,7 +25,7 @@ export function leftPlace({ home, now }: Edit, item: Item): EarlierPlace[] {
     containerName: home.items.get(item.containerId ?? '')?.name ?? '',
     until: now,
   };
-  return [place].filter(saysSomething);
+  return [place];
 }
 
 export function forgetEarlierPlaces(edit: Edit, itemId: string): Outcome<void, 'itemGone'> {

@@ -111,6 +111,6 @@ async function largestName(pdf: Pdf, name: string, box: Size, tag: Tag): Promise
 
 function cutLines(size: Size): Block {
   return shape(size, null, (document) => {
-    document.rect(0, 0, size.width, size.height).lineWidth(0.5).stroke('#888');
+    document.rect(0, 0, size.width, size.height).lineWidth(1).stroke('#666');
   });
 }

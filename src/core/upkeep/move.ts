@@ -49,16 +49,21 @@ export function moveItem(
   for (const pin of pinsLeftBehind(edit.home, itemId)) removePin(edit, pin);
   const { whereText, containerId, code } = move;
   const container = edit.home.items.get(containerId ?? '');
+  const roomId = container ? container.roomId : move.roomId;
   const keptPhotos = item.photos.filter(({ id }) => !move.removedPhotoIds.includes(id));
   return saveItem(edit, {
     id: itemId,
     whereText,
-    roomId: container ? container.roomId : move.roomId,
+    roomId,
     containerId,
     code,
     photos: [...move.newPhotos, ...keptPhotos],
     lentTo: '',
-    earlierPlaces: [...endedLoan(edit, item), ...leftPlace(edit, item), ...item.earlierPlaces],
+    earlierPlaces: [
+      ...endedLoan(edit, item),
+      ...leftPlace(edit, item, roomId),
+      ...item.earlierPlaces,
+    ],
     checkedAt: edit.now,
   });
 }

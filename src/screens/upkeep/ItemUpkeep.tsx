@@ -18,17 +18,17 @@ export function ItemUpkeep({ item }: { item: Item }): ReactNode {
   const place = useWholePlace(item);
   return (
     <>
+      <Section>
+        {isLent && place ? <Text>{t('upkeep.usualPlace', { place })}</Text> : null}
+        <CheckButtons item={item} />
+        <MoreButton item={item} />
+      </Section>
       {hasReminder(item) ? (
         <Section title={t('upkeep.reminder.title')}>
           <ReminderCard item={item} />
         </Section>
       ) : null}
       <EarlierPlaces item={item} />
-      <Section>
-        {isLent && place ? <Text>{t('upkeep.usualPlace', { place })}</Text> : null}
-        <CheckButtons item={item} />
-        <MoreButton item={item} />
-      </Section>
     </>
   );
 }
