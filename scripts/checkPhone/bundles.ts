@@ -69,7 +69,15 @@ async function compile(code: string, name: string): Promise<void> {
   writeFileSync(source, code);
   const folder = hermescFolders[process.platform] ?? 'linux64-bin';
   const hermesc = join('node_modules/hermes-compiler/hermesc', folder, 'hermesc');
-  await promisify(execFile)(hermesc, ['-emit-binary', '-O', '-w', '-out', `${source}.hbc`, source]);
+  // Optimising takes six times as long, and comes after the code has been accepted.
+  await promisify(execFile)(hermesc, [
+    '-emit-binary',
+    '-O0',
+    '-w',
+    '-out',
+    `${source}.hbc`,
+    source,
+  ]);
 }
 
 export async function checkBundle(entry: string, platform: Platform): Promise<string[]> {
