@@ -24,6 +24,7 @@ export class TextSetter {
   constructor(
     private readonly document: PDFDocument,
     private readonly typesetter: Typesetter,
+    private readonly pause: () => Promise<void>,
   ) {
     this.fonts = new Fonts(document, typesetter);
   }
@@ -104,13 +105,17 @@ export class TextSetter {
   private async picture(text: string, style: TextStyle, width: number): Promise<PicturedLine[]> {
     const paragraph = { text, fontSize: style.size, bold: style.face !== 'regular', width };
     const key = JSON.stringify(paragraph);
+    // A text that took one line takes the same line wherever it fits.
+    const oneLineKey = JSON.stringify({ ...paragraph, width: 0 });
+    const oneLine = this.pictured.get(oneLineKey);
     const lines =
-      this.pictured.get(key) ??
+      (oneLine?.every((line) => line.width <= width) ? oneLine : this.pictured.get(key)) ??
       (await this.typesetter.drawParagraph(paragraph)).map(({ png, ...line }) => ({
         ...line,
         picture: embedPicture(this.document, png),
       }));
-    this.pictured.set(key, lines);
+    this.pictured.set(lines.length === 1 ? oneLineKey : key, lines);
+    await this.pause();
     return lines;
   }
 }

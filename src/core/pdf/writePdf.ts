@@ -93,7 +93,8 @@ function newDocument({ title, language, paper, password }: PdfOptions, now: Date
 }
 
 function tools(device: PdfDevice, document: PDFDocument, output: Output, options: PdfOptions): Pdf {
-  const setter = new TextSetter(document, device.typesetter);
+  const pause = (): Promise<void> => output.pause();
+  const setter = new TextSetter(document, device.typesetter, pause);
   return {
     page: paperSizes[options.paper],
     text: (text, style, width, tag) => setter.set(text, style, width, tag),
@@ -105,7 +106,7 @@ function tools(device: PdfDevice, document: PDFDocument, output: Output, options
         return null;
       }
     },
-    pause: () => output.pause(),
+    pause,
   };
 }
 

@@ -9,11 +9,7 @@ const fonts = join(__dirname, '../../../assets/fonts');
 export const nodeTypesetter: Typesetter = {
   readFont: async (name) => new Uint8Array(await readFile(join(fonts, `${name}.ttf`))),
   drawParagraph: (paragraph) =>
-    drawParagraphOnCanvas(paragraph, (width, height) => {
-      const canvas = createCanvas(width, height);
-      return {
-        context: canvas.getContext('2d'),
-        toPng: async () => new Uint8Array(await canvas.encode('png')),
-      };
-    }),
+    drawParagraphOnCanvas(paragraph, (width, height) => ({
+      context: createCanvas(width, height).getContext('2d'),
+    })),
 };
