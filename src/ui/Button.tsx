@@ -64,7 +64,13 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.tight, borderRadius: radius },
+  button: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight,
+    borderRadius: radius,
+  },
   boxed: {
     minHeight: target.button,
     justifyContent: 'center',
@@ -72,7 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.snug,
     paddingVertical: space.tight,
   },
-  quiet: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: space.hair },
+  quiet: { alignSelf: 'flex-start', paddingVertical: space.hair },
   centred: { textAlign: 'center' },
   underlined: { textDecorationLine: 'underline' },
   stack: { gap: space.snug },

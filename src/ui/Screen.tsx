@@ -114,10 +114,10 @@ function Frame({ footer, keepsFocus, heading, children }: FrameProps & Heading):
     const stops = [
       stack?.addListener('focus', focus),
       // A phone's screen reader picks its own first element when the slide ends.
-      stack?.addListener('transitionEnd', ({ data }) => data.closing || focus()),
+      isTab ? null : stack?.addListener('transitionEnd', ({ data }) => data.closing || focus()),
     ];
     return () => stops.forEach((stop) => stop?.());
-  }, [navigation, heading, keepsFocus]);
+  }, [navigation, heading, keepsFocus, isTab]);
 
   return (
     <LastPressedContext value={lastPressed}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../core/home/types';
+import { isLongerThan } from '../../core/text';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -24,6 +25,17 @@ type Props = {
   onPress?: OnPress;
 };
 
+const snippetLength = 160;
+
+/** An ordinary where text is whole. A very long one would make its row taller than the screen. */
+function snippet(text: string): string {
+  if (!isLongerThan(text, snippetLength)) return text;
+  return `${[...text]
+    .slice(0, snippetLength)
+    .join('')
+    .replace(/\s+\S{0,20}$/, '')}…`;
+}
+
 /** An item in a list: its picture, name, where text and room. */
 export function ItemRow(props: Props): ReactNode {
   const { item, hidesRoom, remark, mark = (text: string) => text, onPress } = props;
@@ -32,7 +44,7 @@ export function ItemRow(props: Props): ReactNode {
   const wholePlace = usePlace(item);
   const place = (hidesRoom && item.roomId ? wholePlace.slice(0, -1) : wholePlace).join(', ');
   const borrower = useBorrower(item);
-  const where = borrower ? t('item.lentTo', { name: borrower }) : item.whereText;
+  const where = borrower ? t('item.lentTo', { name: borrower }) : snippet(item.whereText);
 
   return (
     <Row
