@@ -32,7 +32,7 @@ const neverAnchors = new Set(
   `electronic device,utility,security,code,record,card,document,network,backup power,heating,
   cooling,valuable,money,lighting,ventilation,hardware,license,ticket,level,gear,wall,floor,
   artwork,decor,keepsake,mail,label,shield,adapter,plumbing,electrical,weights,dishware,
-  herb,rosin,wax,fruit tree`.split(/,\s*/),
+  person,herb,rosin,wax,fruit tree`.split(/,\s*/),
 );
 
 const keyOf = (name: string): string => phraseKey(splitWords(name));

@@ -28,7 +28,8 @@ export const amounts = wordSet(`
 export const describers = wordSet(`
   red orange yellow green blue purple pink brown black white grey gray silver gold big small little
   large tiny long short old new good best nice spare extra other second main favourite favorite
-  usual heavy portable cordless electric digital wooden plastic metal backup emergency`);
+  usual heavy portable cordless electric digital wooden plastic metal backup emergency top bottom high low
+  upper lower right middle back front`);
 
 export const negations = wordSet(`
   no not wont cant cannot doesnt isnt dont didnt arent wasnt hasnt havent couldnt never stopped`);

@@ -103,7 +103,12 @@ export function conceptNamed(name: string): Concept | undefined {
   return senses.find(({ concept }) => concept.label === name)?.concept;
 }
 
+const anyPerson = conceptNamed('person') as Concept;
 const anyPlace = conceptNamed('part of the home') as Concept;
+
+export function isPerson(concept: Concept): boolean {
+  return concept.ancestors.has(anyPerson);
+}
 
 export function isPlace(concept: Concept): boolean {
   return concept.ancestors.has(anyPlace);

@@ -3,7 +3,7 @@ import type { Category } from '../home/types';
 import { amounts, describers, fillers, placeWords, vagueNouns } from './grammar';
 import { sensesOf, type Concept, type Sense } from './lexicon';
 import { compoundOf, phrasesIn, subjectOf, type Phrase, type Token } from './phrases';
-import { singular, splitWords, wordSet } from './words';
+import { hasDigit, singular, splitWords, wordSet } from './words';
 
 /** `is`: the thing itself. `belongs`: its subject. `mentions`: another thing that its name has. */
 export type Link = Sense & { role: 'is' | 'belongs' | 'mentions' };
@@ -52,6 +52,7 @@ function readThing(links: Link[], thing: Phrase[], tail: Phrase[], category: Cat
     const { key, senses } = thing[headAt] as Phrase;
     if (amounts.has(key) || vagueNouns.has(key) || describers.has(key)) continue;
     if (senses.length > 0) break;
+    if (hasDigit(key)) continue;
     // An unknown last word may be a model's name, or the thing itself.
     share = 0.85;
   }
@@ -122,9 +123,14 @@ export function meaningOfName(
   const [first, second] = phrases;
   if (first && second) link(links, compoundOf(second, first), 'is', 0.95);
   name.split(partBreak).forEach((part, index) => {
-    const from = links.length;
+    const earlier = links.length;
     readPart(links, tokenize(part), category);
-    if (index > 0) for (const later of links.slice(from)) later.weight *= 0.92;
+    // A "First aid kit (car)" is no car.
+    const isAside = earlier > 0 && name.includes(`(${part}`);
+    for (const later of index > 0 ? links.slice(earlier) : []) {
+      if (isAside && later.role === 'is') later.role = 'mentions';
+      else later.weight *= 0.92;
+    }
   });
   return links;
 }

@@ -32,7 +32,9 @@ export function readingOf(words: readonly string[], isTyping: boolean): Reading 
   for (const { start, end, key } of phrases) {
     for (const term of end - start > 1 ? terms.slice(start, end) : []) {
       // The first letter of "a/c" is no article.
-      term.isNeeded = key.length < 3 || (!neverNeeded.has(term.text) && !vagueNouns.has(term.stem));
+      term.isNeeded =
+        key.length < 3 ||
+        (!neverNeeded.has(term.text) && !(vagueNouns.has(term.stem) && term === terms[end - 1]));
     }
   }
   // "Can" may be a can, and "the" may become "thermometer".

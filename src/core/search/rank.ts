@@ -1,6 +1,6 @@
 // Scores every item against one reading of a question. docs/search.md explains the steps.
 import { describers, negations, placeWords, troubleWords, vagueNouns } from './grammar';
-import { isPlace, sensesStartingWith } from './lexicon';
+import { isPerson, isPlace, sensesStartingWith } from './lexicon';
 import { forKinds, isPlainly, matchNearMisses, matchSenses } from './matchMeaning';
 import { weights, type TextMatcher } from './matchText';
 import { compoundOf, phraseAt, subjectOf, type Phrase } from './phrases';
@@ -49,13 +49,20 @@ export class Ranking {
       const { text, isPlace: saysWhere } = this.reading.terms[thing.start] as Term;
       const isAside =
         (saysWhere && thing !== this.things[0]) || troubleWords.has(text) || negations.has(text);
-      if (!isAside && !(maskOf(thing) & explained)) this.addNamedBy(thing, 0.8, () => true);
+      const isWho = thing.senses.some(({ concept }) => isPerson(concept));
+      if (!isAside && !isWho && !(maskOf(thing) & explained))
+        this.addNamedBy(thing, 0.8, () => true);
     }
   }
 
   /** For when nothing matched well: near misses, and the thing without its describing words. */
   addNearMisses(): void {
     const { terms, trust } = this.reading;
+    const found = this.result.slots.length;
+    const plain = this.needed.filter(
+      (at) => !this.things.some(({ start, key }) => start === at && describers.has(key)),
+    );
+    if (plain.length > 0 && plain.length < this.needed.length) this.addCovering(plain, 0.6);
     const head = this.things.filter(({ start }) => !terms[start]?.isPlace).at(-1);
     if (!head) return;
     const dropped = this.things.filter((thing) => thing !== head && !terms[thing.start]?.isPlace);
@@ -63,11 +70,10 @@ export class Ranking {
 
     const isSameThing = (slot: number): boolean =>
       head.senses.some(({ concept }) => isPlainly(this.index, slot, concept));
-    const found = this.result.slots.length;
     if (this.things.length > 1 && !dropped.some(({ key }) => hasDigit(key) || isUnspaced(key))) {
       this.addNamedBy(head, 0.6, names ? isSameThing : () => true);
     }
-    if (!names && this.result.slots.length === found)
+    if (!names && (this.result.slots.length === found || this.result.best < weights.place))
       matchNearMisses(this.index, head.senses, trust, this.result);
   }
 

@@ -17,7 +17,7 @@ import { useAnnouncementOnPause, useQuestion } from './useQuestion';
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
-  const { text, limit, setText, showMore } = useQuestion(50);
+  const { text, limit, setText, showMore } = useQuestion(20);
   const results = useSearch(text, { limit });
   const summary =
     results &&
