@@ -1,4 +1,4 @@
-import { ERR_UNSAFE_FILENAME, Reader, ZipReader } from '@zip.js/zip.js/index-native.cjs';
+import { ERR_UNSAFE_FILENAME, Reader, ZipReader } from '@zip.js/zip.js/index-native.js';
 import type { Bytes, PickedFile } from '../capabilities/files';
 import { ok, refuse, type Outcome } from '../outcome';
 import { inflateExactly } from './inflate';

@@ -1,5 +1,5 @@
-// The library's build for React Native, on every platform. It needs no WebAssembly.
-import { Uint8ArrayReader, Writer, ZipWriter } from '@zip.js/zip.js/index-native.cjs';
+// Of the library's builds, this one needs no WebAssembly, which Hermes lacks.
+import { Uint8ArrayReader, Writer, ZipWriter } from '@zip.js/zip.js/index-native.js';
 import type { Bytes, Files, FileWriter } from '../capabilities/files';
 
 /** Adds one file. Wait for it before adding the next. A name may be used once. */

@@ -30,6 +30,9 @@ export function AutomaticBackup({ scheduler }: { scheduler: BackupScheduler }): 
   const last = lastBackup(useAtomValue(homeAtom), lastCloudBackupSetting);
   const [problem, note] = useBackupProblem();
 
+  const reconnect =
+    status.kind === 'failed' && status.problem === 'folderRevoked' ? folder?.reconnect : null;
+
   async function hasWords(): Promise<boolean> {
     const pass = await gate.pass({ offersWords: false });
     return pass !== null && gate.confirmWords(pass);
@@ -54,6 +57,7 @@ export function AutomaticBackup({ scheduler }: { scheduler: BackupScheduler }): 
   }
 
   async function backUpNow(): Promise<void> {
+    await reconnect?.();
     const isReady = areWordsConfirmed(store) && (await homeSecret(store)).ok;
     if (isReady || (await hasWords())) void scheduler.backUpNow();
   }
@@ -61,8 +65,6 @@ export function AutomaticBackup({ scheduler }: { scheduler: BackupScheduler }): 
   const place = folder?.name
     ? t('backup.toFolder', { name: folder.name })
     : t(folder ? 'backup.toAFolder' : 'backup.toICloud');
-  const reconnect =
-    status.kind === 'failed' && status.problem === 'folderRevoked' ? folder?.reconnect : null;
   return (
     <>
       <Toggle label={t('backup.automatic')} detail={place} value={isOn} onChange={turn} />

@@ -7,8 +7,8 @@ import { homeAtom, useDevice } from '../../state/home';
 import { Button } from '../../ui/Button';
 import { useNavigator } from '../routes';
 
-/** Home's one quiet line. `fallback` stands there when backups need no attention. */
-export function BackupNotice({ fallback = null }: { fallback?: ReactNode }): ReactNode {
+/** Home's one quiet line. It is drawn only when backups need attention. */
+export function BackupNotice(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigator();
   const { erasableStorage, clock } = useDevice();
@@ -18,7 +18,7 @@ export function BackupNotice({ fallback = null }: { fallback?: ReactNode }): Rea
   }, [erasableStorage]);
 
   const notice = backupNotice(useAtomValue(homeAtom), useBackupStatus(), storage, clock.now());
-  if (!notice) return fallback;
+  if (!notice) return null;
   return (
     <Button kind="quiet" label={t(`backup.notice.${notice}`)} onPress={() => navigate('Backup')} />
   );
