@@ -8,11 +8,13 @@ import {
   addItem,
   button,
   choosePin,
+  copyRecoveryWords,
   enterPin,
   field,
   goHome,
   heading,
   open,
+  pin,
   sheet,
   text,
 } from './support/home';
@@ -36,7 +38,7 @@ test('a move clears the old pin and photo after asking, and is remembered @upkee
   await comeBack(page, '2027-01-06T09:00');
   await addItem(page, { name: 'Spare key', where: 'Blue teapot', photo: 'blue' });
   await addRoom(page, 'Kitchen', ['tan']);
-  await button(page, /^(Add|Place) (a )?pins?$/).click();
+  await button(page, 'Place a pin').click();
   await tapPicture(page, 0.5, 0.5);
   await chooseItem(page, 'Spare key');
   await findItem(page, 'Spare key');
@@ -262,7 +264,20 @@ test('the code on a printed label opens its item @upkeep', async ({ page }) => {
   await expect(text(page, 'This is not in your home.')).toBeVisible();
 });
 
-test('all of it comes back from Recently deleted @upkeep', async ({ page }) => {
+test('all of it comes back from Recently deleted, and from a backup @upkeep', async ({ page }) => {
+  async function expectEverything() {
+    await goHome(page);
+    await button(page, 'Drill case').click();
+    for (const words of ['Lent to Sam', 'Bench', 'Bits', 'Charge it', 'Checked today']) {
+      await expect(text(page, words)).toBeVisible();
+    }
+  }
+  async function typeNewPin() {
+    await field(page, 'New PIN').fill(pin);
+    await field(page, 'Type it again').fill(pin);
+    await button(page, 'Save PIN').click();
+  }
+
   await addItem(page, { name: 'Bits' });
   await addItem(page, { name: 'Drill case', where: 'Bench' });
   await moveTo(page, 'Top shelf');
@@ -279,9 +294,21 @@ test('all of it comes back from Recently deleted @upkeep', async ({ page }) => {
   await open(page, 'settings');
   await button(page, /^Recently deleted/).click();
   await button(page, 'Put back Drill case').click();
-  await goHome(page);
-  await button(page, 'Drill case').click();
-  for (const words of ['Lent to Sam', 'Bench', 'Bits', 'Charge it', 'Checked today']) {
-    await expect(text(page, words)).toBeVisible();
-  }
+  await expectEverything();
+
+  await open(page, 'backup/file');
+  await button(page, 'Make the file').click();
+  await typeNewPin();
+  const recoveryWords = await copyRecoveryWords(page);
+  const file = await catchDownload(page, () => button(page, 'Save').click());
+
+  await page.goto('/?store=other#/restore');
+  await pickFiles(button(page, 'Open a backup file'), file);
+  await typeNewPin();
+  await expect(heading(page, 'Type your recovery words')).toBeVisible();
+  await sheet(page).getByRole('textbox').fill(recoveryWords.join(' '));
+  await button(page, 'Use these words').click();
+  await button(page, 'Restore').click();
+  await expect(page.getByTestId('toast')).toHaveText('Your home is back');
+  await expectEverything();
 });

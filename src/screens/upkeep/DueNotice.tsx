@@ -7,14 +7,14 @@ import { useNavigator } from '../routes';
 import { useRemindedItems } from './useRemindedItems';
 import { useToday } from './useToday';
 
-/** Home's one quiet line: what is due, or else the fallback. */
-export function DueNotice({ fallback = null }: { fallback?: ReactNode }): ReactNode {
+/** Home's quiet line about what is due, if anything is. */
+export function DueNotice(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigator();
   const today = useToday();
   const due = useRemindedItems().filter(({ reminder }) => isDue(reminder, today));
   const [first] = due;
-  if (!first) return fallback;
+  if (!first) return null;
   return (
     <Button
       kind="quiet"
