@@ -6,8 +6,12 @@ import { drawIcons, icons } from './web/icons.mts';
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
-// The page imports Home early on purpose, and a slow machine is no fault of the build.
-const checks = { ineffectiveDynamicImport: false, bundlerTimings: false };
+const rolldownOptions = {
+  // The HEIC decoder and the zip library name these for when they run in Node.
+  external: ['fs', 'path', 'crypto', 'url'],
+  // The page imports Home early on purpose, and a slow machine is no fault of the build.
+  checks: { ineffectiveDynamicImport: false, bundlerTimings: false },
+};
 
 export default defineConfig({
   root: join(import.meta.dirname, 'web'),
@@ -46,13 +50,12 @@ export default defineConfig({
     extensions: [...extensions.map((extension) => `.web${extension}`), ...extensions, '.json'],
   },
   define: { __DEV__: 'false', global: 'globalThis' },
-  // The HEIC decoder names these for when it runs in Node.
-  worker: { format: 'es', rolldownOptions: { external: ['fs', 'path', 'crypto'], checks } },
+  worker: { format: 'es', rolldownOptions },
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
     assetsInlineLimit: 0,
-    rolldownOptions: { checks },
+    rolldownOptions,
     reportCompressedSize: false,
     // What loads at start-up has its own budget, in the browser tests.
     chunkSizeWarningLimit: Infinity,

@@ -8,11 +8,9 @@ export const typesetter: Typesetter = {
     return new Uint8Array(await response.arrayBuffer());
   },
   drawParagraph: (paragraph) =>
-    drawParagraphOnCanvas(paragraph, (width, height) => {
-      const canvas = new OffscreenCanvas(width, height);
-      return {
-        context: canvas.getContext('2d', { alpha: false }) as OffscreenCanvasRenderingContext2D,
-        toPng: async () => new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer()),
-      };
-    }),
+    drawParagraphOnCanvas(paragraph, (width, height) => ({
+      context: new OffscreenCanvas(width, height).getContext('2d', {
+        willReadFrequently: true,
+      }) as OffscreenCanvasRenderingContext2D,
+    })),
 };
