@@ -1,8 +1,9 @@
 // Scores the items that are the thing asked for, or a kind of it, whatever they are called.
 import type { Category } from '../home/types';
-import { conceptAt, type Concept, type Sense } from './lexicon';
+import { conceptAt, sensesStartingWith, type Concept, type Sense } from './lexicon';
 import { weights } from './matchText';
 import type { Link } from './nameMeaning';
+import type { Phrase } from './phrases';
 import type { Reason, Scores } from './scores';
 import type { SearchIndex } from './searchIndex';
 
@@ -24,7 +25,14 @@ const categoryKeys = new Map<string, Category>([
   ['pet supply', 'pets'],
 ]);
 
-const directness = { sameThing: 0.9, kind: 0.82, eachStepDown: 0.005, mention: 0.5, nearMiss: 0.5 };
+const directness = {
+  sameThing: 0.9,
+  kind: 0.82,
+  eachStepDown: 0.005,
+  mention: 0.5,
+  nearMiss: 0.5,
+  madeFor: 0.42,
+};
 
 /** Visits each item that is this concept or a kind of it, with the number of steps between. */
 export function forKinds(
@@ -97,6 +105,24 @@ export function matchNearMisses(
         if (link.weight >= 0.9 && isPlainly(index, slot, wider))
           scores.raise(slot, full * 0.9, reason);
       });
+    });
+  }
+}
+
+/** For a home without the thing itself: "coffee" has to do with whatever is a coffee maker. */
+export function matchThingsFor(
+  index: SearchIndex,
+  { key, senses }: Phrase,
+  asked: string,
+  share: number,
+  scores: Scores,
+): void {
+  if (senses.length === 0) return;
+  const reason: Reason = { kind: 'related', term: asked };
+  for (const { concept } of sensesStartingWith(key, Infinity)) {
+    if (concept.fromWordNet || !concept.label.startsWith(`${asked} `)) continue;
+    forKinds(index, concept, (slot, { role }) => {
+      if (role === 'is') scores.raise(slot, weights.name * directness.madeFor * share, reason);
     });
   }
 }

@@ -118,9 +118,10 @@ function isPartOfName(
 }
 
 function weightOf({ terms }: Reading, mask: number): number {
-  return terms.reduce((sum, { isNeeded, text }, index) => {
+  return terms.reduce((sum, { isNeeded, isPlace, text }, index) => {
     if (!(mask & (1 << index))) return sum;
-    return sum + (!isNeeded ? 0.15 : negations.has(text) || troubleWords.has(text) ? 0.6 : 1);
+    if (!isNeeded) return sum + 0.15;
+    return sum + (isPlace || negations.has(text) || troubleWords.has(text) ? 0.6 : 1);
   }, 0);
 }
 

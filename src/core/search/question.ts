@@ -16,13 +16,20 @@ export type Term = Token & {
 /** One way to read a question. `trust` is 1 as typed, and less with each correction. */
 export type Reading = { terms: Term[]; phrases: Phrase[]; trust: number; corrected: string | null };
 
+const directions = wordSet('out up down away');
 const neverNeeded = wordSet('a an the of and to for my');
 
 export function readingOf(words: readonly string[], isTyping: boolean): Reading {
   let isPlace = false;
   const terms = words.map((text, index): Term => {
     const stem = singular(text);
-    const isSmall = fillers.has(text) || placeWords.has(text) || vagueNouns.has(stem);
+    // "Out in the yard" and "up in the attic" say only where.
+    const leadsToPlace =
+      directions.has(text) &&
+      words.slice(0, index).every((word) => fillers.has(word)) &&
+      placeWords.has(words[index + 1] ?? '');
+    const isSmall =
+      leadsToPlace || fillers.has(text) || placeWords.has(text) || vagueNouns.has(stem);
     const isOpen = (isTyping && index === words.length - 1) || isUnspaced(text);
     const term = { text, stem, isNeeded: !isSmall, isPlace, isOpen };
     isPlace ||= placeWords.has(text);

@@ -1,7 +1,7 @@
 // Scores every item against one reading of a question. docs/search.md explains the steps.
 import { describers, negations, placeWords, troubleWords, vagueNouns } from './grammar';
 import { isPerson, isPlace, sensesStartingWith } from './lexicon';
-import { forKinds, isPlainly, matchNearMisses, matchSenses } from './matchMeaning';
+import { forKinds, isPlainly, matchNearMisses, matchSenses, matchThingsFor } from './matchMeaning';
 import { weights, type TextMatcher } from './matchText';
 import { compoundOf, phraseAt, subjectOf, type Phrase } from './phrases';
 import { isSentence, maskOf, problemsIn } from './problems';
@@ -58,7 +58,10 @@ export class Ranking {
   /** For when nothing matched well: near misses, and the thing without its describing words. */
   addNearMisses(): void {
     const { terms, trust } = this.reading;
-    const found = this.result.slots.length;
+    const {
+      slots: { length: found },
+      best: bestSoFar,
+    } = this.result;
     const plain = this.needed.filter(
       (at) => !this.things.some(({ start, key }) => start === at && describers.has(key)),
     );
@@ -70,11 +73,13 @@ export class Ranking {
 
     const isSameThing = (slot: number): boolean =>
       head.senses.some(({ concept }) => isPlainly(this.index, slot, concept));
-    if (this.things.length > 1 && !dropped.some(({ key }) => hasDigit(key) || isUnspaced(key))) {
+    const mayDrop = this.things.length > 1 && bestSoFar < weights.place * 0.75;
+    if (mayDrop && !dropped.some(({ key }) => hasDigit(key) || isUnspaced(key))) {
       this.addNamedBy(head, 0.6, names ? isSameThing : () => true);
     }
-    if (!names && (this.result.slots.length === found || this.result.best < weights.place))
-      matchNearMisses(this.index, head.senses, trust, this.result);
+    if (names || (this.result.slots.length > found && this.result.best >= weights.place)) return;
+    matchNearMisses(this.index, head.senses, trust, this.result);
+    matchThingsFor(this.index, head, this.textOf(head), trust, this.result);
   }
 
   private matchText(): void {
@@ -206,10 +211,12 @@ export class Ranking {
   private addHelpers(): number {
     let explained = 0;
     const best = this.result.best / this.reading.trust;
+    const isOnlyAName =
+      !isSentence(this.reading) && !this.reading.terms.some((term) => term.isPlace);
     const isFound = this.things.length === 1 && best > sameThingScore;
     for (const { helpers, fit, isBareWord, mask } of problemsIn(this.reading)) {
       // "Smoke d" is on its way to a detector, and is no fire.
-      if (fit < 0.7 && best > weights.category) continue;
+      if (fit < 0.7 && best > weights.category && isOnlyAName) continue;
       // Someone who asks for the vacuum does not want the mop.
       if (isFound && !isBareWord) continue;
       explained |= mask;

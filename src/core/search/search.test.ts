@@ -117,6 +117,17 @@ test('a utility word or a problem puts the shutoff first, and only its own', asy
   expect(find('fire pit')).toEqual([]);
 });
 
+test('a problem in a room is still the problem', async () => {
+  const { find } = await homeWith(
+    'Stopcock',
+    'Fuse box',
+    { name: 'Flood light', roomId: 'attic' },
+    { name: 'Extension cord', roomId: 'attic' },
+  );
+  expect(find('flood in the attic')[0]).toBe('Stopcock');
+  expect(find('the power is out in the attic')[0]).toBe('Fuse box');
+});
+
 test('name, category, place and note count in that order, and ties go to the latest', async () => {
   const { store, find } = await homeWith(
     { name: 'Dee', note: 'documents' },
