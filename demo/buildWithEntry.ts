@@ -2,10 +2,10 @@ import { join, relative } from 'node:path';
 
 const project = join(__dirname, '..');
 
-/** Builds the app with another entry and a store of its own, and returns its folder. */
-export async function buildWithEntry(entry: string, store: string): Promise<string> {
+/** Builds the app with another entry, by default in a store of its own, and returns its folder. */
+export async function buildWithEntry(entry: string, name: string, store = name): Promise<string> {
   const { build } = await import('vite');
-  const outDir = join(project, '.cache', store);
+  const outDir = join(project, '.cache', name);
   const source = relative(join(project, 'web'), entry).replaceAll('\\', '/');
   await build({
     configFile: join(project, 'vite.config.mts'),

@@ -19,10 +19,14 @@ browserDevice.scanner = { scan: async () => refuse('lostTracking') };
 browserDevice.tipStore = {
   products: async (ids) => ok(ids.map((id, index) => ({ id, price: `$${index + 1}.99` }))),
   buy: async () => 'pending',
-  finishPending: async () => ok({ paid: [], stillPending: false }),
+  finishPending: async () => [],
 };
 browserDevice.photos.pick = ((pick) => async (source, limit) =>
   source === 'camera' ? refuse('cameraDenied') : pick(source, limit))(browserDevice.photos.pick);
+
+// No test can work the system's folder picker, so it answers with a folder in private storage.
+window.showDirectoryPicker = async () =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle('My Drive', { create: true });
 
 if (flags.has('crashes')) {
   browserDevice.documents.pick = () => Promise.reject(new Error('A planned crash'));

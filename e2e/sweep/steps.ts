@@ -32,6 +32,18 @@ export const fill = (label: string, text: string) => (page: Page) =>
 export const pick = (name: string, file: Parameters<typeof pickFiles>[1]) => (page: Page) =>
   pickFiles(control(page, name, 'button'), file);
 
+/** Types back the two recovery words that are asked for. */
+export async function copyWords(page: Page) {
+  const lines = page.getByText(/\d+\. [a-z]+/);
+  await expect(lines).toHaveCount(12);
+  const words = (await lines.allTextContents()).map((line) => line.match(/[a-z]+/)![0]);
+  await tap('I have them on paper')(page);
+  for (const box of await page.getByRole('dialog').getByRole('textbox').all()) {
+    await box.fill(words[Number((await box.getAttribute('aria-label'))!.match(/\d+/)) - 1]);
+  }
+  await tap('Check')(page);
+}
+
 export async function cancel(page: Page) {
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();

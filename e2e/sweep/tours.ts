@@ -4,7 +4,7 @@ import { kitchenPlan, syntheticScan } from '../../src/core/scan/syntheticScan';
 import { photoFile, textFile } from '../support/files';
 import { scanFile } from '../support/rooms';
 import { longest } from './longestTexts';
-import { cancel, fill, look, pick, tap, type Step, type Tour } from './steps';
+import { cancel, copyWords, fill, look, pick, tap, type Step, type Tour } from './steps';
 
 const at = (address: string, ...steps: Step[]): Tour => ({ at: address, steps });
 const withFlag = (flags: string, tours: Tour[]) => tours.map((tour) => ({ flags, ...tour }));
@@ -194,8 +194,9 @@ export const tourGroups: Record<string, Tour[]> = {
       'item/furnace-filter/reminder',
       tap('Something else', 'radio'),
       tap('Another day', 'radio'),
+      fill('Year', '7'),
       tap('Save'),
-      look('EditReminder', 'Every how many'),
+      look('EditReminder', 'not on the calendar'),
     ),
     at('item/longest/calendar', look('AddToCalendar', 'Open this file with your calendar')),
     at(
@@ -220,6 +221,61 @@ export const tourGroups: Record<string, Tour[]> = {
       look('SelectItems', 'Select none'),
       tap('Change 2 items'),
       look('SelectItems', 'What should happen'),
+    ),
+  ],
+  'lists and backups': [
+    at(
+      'import',
+      tap('Read these lines'),
+      look('ImportList', 'Paste or type some lines'),
+      pick(
+        'Open a file',
+        textFile('list.csv', `Item,Room,PIN\nSafe,Study,0042\n,Hall,\n${longest(90)},Hall,`),
+      ),
+      look('ImportList', 'Check your list'),
+      tap('Item'),
+      look('ImportList', 'What is in “'),
+      cancel,
+    ),
+    at(
+      'import',
+      fill('Or paste a list', 'Matches, Kitchen, top drawer'),
+      tap('Read these lines'),
+      tap('Bring it in'),
+      look('ImportList', 'Your list is in'),
+      tap('Undo this list'),
+      look('ImportList', 'The items it added'),
+    ),
+    at(
+      'export',
+      tap('Include codes', 'switch'),
+      look('ExportList', 'Anyone who opens this file'),
+      tap('Make spreadsheet'),
+      ...unlock,
+      look('ExportList', 'Your spreadsheet is ready'),
+    ),
+    at(
+      'backup',
+      look('Backup', 'A backup brings your home back'),
+      tap('Back up automatically', 'switch'),
+      ...unlock,
+      copyWords,
+      look('Backup', 'Use a folder that is copied'),
+      tap('Choose a folder'),
+      look('Backup', 'Everything is backed up'),
+    ),
+    at('backup/file', tap('Make the file'), ...unlock, look('BackupFile', 'Your file is ready')),
+    at(
+      'restore',
+      pick('Open a backup file', junk),
+      look('Restore', 'not a Home Guide backup'),
+      (page) =>
+        page
+          .getByRole('button', { name: /pictures/ })
+          .first()
+          .click(),
+      ...unlock,
+      look('Restore', 'Restore this backup?'),
     ),
   ],
   'the guide and settings': [

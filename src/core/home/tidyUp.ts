@@ -1,4 +1,5 @@
 import { forgetExpiredHomes } from '../backup/replacedHomes';
+import { forgetOldImport } from '../lists/lastImport';
 import { pruneDrafts } from './drafts';
 import { deleteExpired } from './recentlyDeleted';
 import type { HomeStore } from './store';
@@ -8,5 +9,6 @@ export async function tidyUp(store: HomeStore): Promise<void> {
   await store.change(deleteExpired);
   await store.change(pruneDrafts);
   await store.change(forgetExpiredHomes);
+  await forgetOldImport(store);
   await store.sweepFiles().catch(() => undefined);
 }
