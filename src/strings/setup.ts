@@ -32,7 +32,6 @@ export const setup = {
     remove: 'Remove photo',
     removeQuestion: 'Remove this photo?',
     removeDetail: 'It has no name yet, so it will not be kept in Home Guide.',
-    more: 'Add more photos',
   },
   checklist: {
     title: 'Starter checklist',

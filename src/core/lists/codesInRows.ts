@@ -8,24 +8,29 @@ import { speaksOfCodes } from './headings';
 const textFields = ['name', 'whereText', 'note'] as const;
 const scrambled = /\d|\p{Ll}\p{Lu}|[!@#$%&*_]/u;
 
-/** In "Wi-Fi password: hunter2" the name says what the lone word beside it is. */
-function withLoneCodeMoved(entry: Entry): Entry | null {
+type Moved = { entry: Entry; isCertain: boolean };
+
+/** In "Wi-Fi password: hunter2" the name says what the short text beside it is. */
+function withLoneCodeMoved(entry: Entry): Moved | null {
   for (const field of ['whereText', 'note'] as const) {
-    const word = entry.fields[field] ?? '';
-    const isCode = /^\S{3,64}$|^\d[\d -]{2,30}$/.test(word) && scrambled.test(word);
-    if (isCode && speaksOfCodes(entry.fields.name)) {
+    const text = entry.fields[field] ?? '';
+    if (
+      /^[^:\n]{3,40}$|^\S{3,64}$/.test(text) &&
+      scrambled.test(text) &&
+      speaksOfCodes(entry.fields.name)
+    ) {
       const { [field]: _moved, ...fields } = entry.fields;
-      return { ...entry, code: word, fields };
+      return { entry: { ...entry, code: text, fields }, isCertain: /^\S+$|^[\d -]+$/.test(text) };
     }
   }
   return null;
 }
 
 /** The entry with such codes moved to its code, or null if it has none. Our own rows stay as they are. */
-export function withCodeMoved(entry: Entry): { entry: Entry; isCertain: boolean } | null {
+export function withCodeMoved(entry: Entry): Moved | null {
   if (entry.ownId) return null;
   const lone = entry.code ? null : withLoneCodeMoved(entry);
-  if (lone) return { entry: lone, isCertain: true };
+  if (lone) return lone;
 
   const fields = { ...entry.fields };
   let code = entry.code;

@@ -43,6 +43,29 @@ test.each<[string, string, string[][], string[]?]>([
   ],
   ['numbered rows', 'Item,Description,Room\n1,Saw,Shed', [['Saw', 'Shed', '', 'Item: 1', '']]],
   [
+    'a column for each room',
+    'Kitchen,Loft\nFoil,Tree\n,Cases',
+    [
+      ['Foil', 'Kitchen', '', '', ''],
+      ['Tree', 'Loft', '', '', ''],
+      ['Cases', 'Loft', '', '', ''],
+    ],
+  ],
+  [
+    'headings in a household’s own words',
+    'What,Where it lives,Where bought\nSaw,Rack,Market',
+    [['Saw', '', 'Rack', 'Where bought: Market', '']],
+  ],
+  [
+    'codes under a heading that does not say so',
+    'Item,Details\nAlarm code,4471\nWifi password,Summer 2020',
+    [
+      ['Alarm code', '', '', '', '4471'],
+      ['Wifi password', '', '', 'Summer 2020', ''],
+    ],
+    ['codeInText 3'],
+  ],
+  [
     'no headings',
     'Key safe,Porch,By the mat,0042\nSaw,Shed,Rack,',
     [

@@ -1,5 +1,6 @@
 // Decides what each column of a table is for.
 import {
+  asksWhere,
   headingKey,
   isHomeboxHeading,
   knownHeading,
@@ -74,7 +75,8 @@ function draftsOf(table: Table): Draft[] {
     const isCode = heading
       ? known?.meaning !== 'codeInGuide' && speaksOfCodes(heading)
       : mostly(values, looksLikePin);
-    const meaning = isCode && known?.meaning !== 'name' ? 'code' : known?.meaning;
+    const said = known?.meaning ?? (asksWhere(heading) ? 'where' : undefined);
+    const meaning = isCode && said !== 'name' ? 'code' : said;
     return { index, heading, values, meaning, rank: known?.rank ?? 0 };
   }).filter(({ heading, values }) => heading || values.length > 0);
 }

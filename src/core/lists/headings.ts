@@ -107,6 +107,11 @@ export function knownHeading(heading: string): { meaning: Meaning; rank: number 
   return known.get(headingKey(heading)) ?? known.get(headingKey(heading.replace(/\(.*\)/, '')));
 }
 
+/** "Where it lives" is a place in the home, and "Where purchased" is not. */
+export function asksWhere(heading: string): boolean {
+  return /^where\b(?!.*\b(purchased|bought|buy|from|got|sold|made)\b)/.test(wordsOf(heading));
+}
+
 /** Whether a heading speaks of codes, PINs, passwords or combinations. Barcodes are no secret. */
 export function speaksOfCodes(heading: string): boolean {
   return secretWords.test(wordsOf(heading).replace(notSecret, ''));

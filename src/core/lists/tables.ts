@@ -1,7 +1,8 @@
 // Finds the tables in a file's sheets: a row of headings, and the rows under it.
-import { headingKey, knownHeading } from './headings';
+import { headingKey, knownHeading, ownHeadings } from './headings';
 import type { Problem } from './problems';
 import { filledCells, headingScore, headingSearchRows, type Sheet } from './read/sheet';
+import { isRoomWord } from './roomWords';
 
 export type Row = { number: number; cells: readonly string[] };
 
@@ -70,6 +71,23 @@ function splitAtHeadings(sheet: string | null, [first, ...rows]: Row[]): Table[]
   return tables;
 }
 
+/** A sheet with a column for each room, as a table with a row for each thing. */
+function fromRoomColumns(sheet: string | null, [first, ...rows]: Row[]): Table | null {
+  const rooms = first?.cells.map((cell) => cell.trim()) ?? [];
+  const named = filledCells(rooms);
+  const known = named.filter(isRoomWord).length;
+  if (known < 2 || known <= named.length / 2 || !isRoomWord(named[0] ?? '')) return null;
+  return {
+    sheet,
+    headings: [ownHeadings.name, ownHeadings.room],
+    rows: rows.flatMap(({ number, cells }) =>
+      cells.flatMap((name, index) =>
+        name.trim() ? { number, cells: [name, rooms[index] ?? ''] } : [],
+      ),
+    ),
+  };
+}
+
 /** `hasHeadings` is the person's answer, when we had to guess. */
 export function findTables(
   sheets: readonly Sheet[],
@@ -91,8 +109,9 @@ export function findTables(
     } else if (sheet.hidden || (someHaveHeadings && found < 0)) {
       problems.push({ kind: 'sheetSkipped', subject: sheet.name });
     } else if (start < 0) {
-      if (hasHeadings === undefined) problems.push({ kind: 'noHeadings', sheet: name });
-      tables.push({ sheet: name, headings: null, rows });
+      const byRoom = fromRoomColumns(name, rows);
+      if (!byRoom && hasHeadings === undefined) problems.push({ kind: 'noHeadings', sheet: name });
+      tables.push(byRoom ?? { sheet: name, headings: null, rows });
     } else {
       for (const { number } of rows.slice(0, start)) {
         problems.push({ kind: 'title', sheet: name, row: number });

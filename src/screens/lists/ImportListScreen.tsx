@@ -64,17 +64,15 @@ export function ImportListScreen(): ReactNode {
   }
 
   if (list) {
-    return (
-      <ListPreview list={list} onClose={closeList}>
-        {file && list.guessedEncoding ? (
-          <LettersButton
-            file={file}
-            encoding={list.guessedEncoding}
-            onChoose={(chosen) => read(file, chosen)}
-          />
-        ) : null}
-      </ListPreview>
-    );
+    const lettersButton =
+      file && list.guessedEncoding ? (
+        <LettersButton
+          file={file}
+          encoding={list.guessedEncoding}
+          onChoose={(chosen) => read(file, chosen)}
+        />
+      ) : null;
+    return <ListPreview list={list} onClose={closeList} lettersButton={lettersButton} />;
   }
   if (imported) {
     const isNothing = imported.added + imported.changed === 0;

@@ -24,13 +24,12 @@ type Props = {
   list: List;
   /** With null, the person wants another list. */
   onClose(imported: Imported | null): void;
-  /** Shown with the problems. */
-  children?: ReactNode;
+  lettersButton: ReactNode;
 };
 
 const problemsAtFirst = 3;
 
-export function ListPreview({ list, onClose, children }: Props): ReactNode {
+export function ListPreview({ list, onClose, lettersButton }: Props): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const ask = useAsk();
@@ -138,6 +137,8 @@ export function ListPreview({ list, onClose, children }: Props): ReactNode {
       <Button kind="filled" label={t('lists.preview.confirm')} onPress={() => bringIn(plan)} />
     </>
   );
+  // Choosing a spelling shows the file's unusual words, and such a code would be among them.
+  const hasUnusualCode = plan.rows.some(({ entry }) => /[\u0080-\uFFFF]/.test(entry.code));
   const lossesFirst = [...problems.filter(isLoss), ...problems.filter((found) => !isLoss(found))];
   return (
     <ListScreen<PlannedRow>
@@ -161,7 +162,7 @@ export function ListPreview({ list, onClose, children }: Props): ReactNode {
           ) : null}
         </Section>
       ) : null}
-      {children}
+      {hasUnusualCode ? null : lettersButton}
       <ColumnList
         columns={plan.columns}
         onChange={(changed) =>

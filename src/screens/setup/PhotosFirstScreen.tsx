@@ -102,6 +102,22 @@ export function PhotosFirstScreen(): ReactNode {
       scrollRef={page}
       footer={photo || problem ? footer : null}
     >
+      {photo ? null : (
+        <>
+          {savedIds.length > 0 ? (
+            <Notice kind="done" message={t('setup.photos.allNamed', { count: savedIds.length })} />
+          ) : null}
+          <Text>{t('setup.photos.intro')}</Text>
+          {store.device.photos.onDropped ? (
+            <Text tone="inkSoft">{t('setup.photos.dropHint')}</Text>
+          ) : null}
+        </>
+      )}
+      <PhotoButtons
+        room={mostUnnamedPhotos - waiting.length}
+        tooMany={t('setup.photos.tooMany')}
+        onPhoto={async (added) => succeeded(await store.change((edit) => queuePhoto(edit, added)))}
+      />
       {photo ? (
         <>
           <Text tone="inkSoft">{t('setup.photos.waiting', { count: waiting.length })}</Text>
@@ -147,26 +163,10 @@ export function PhotosFirstScreen(): ReactNode {
             ) : null}
             <Button kind="quiet" label={t('setup.photos.remove')} onPress={() => remove(photo)} />
           </ButtonRow>
-          <Text kind="heading">{t('setup.photos.more')}</Text>
         </>
-      ) : (
-        <>
-          {savedIds.length > 0 ? (
-            <Notice kind="done" message={t('setup.photos.allNamed', { count: savedIds.length })} />
-          ) : null}
-          <Text>{t('setup.photos.intro')}</Text>
-          {store.device.photos.onDropped ? (
-            <Text tone="inkSoft">{t('setup.photos.dropHint')}</Text>
-          ) : null}
-        </>
-      )}
-      <PhotoButtons
-        room={mostUnnamedPhotos - waiting.length}
-        tooMany={t('setup.photos.tooMany')}
-        onPhoto={async (added) => succeeded(await store.change((edit) => queuePhoto(edit, added)))}
-      />
+      ) : null}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ photo: { height: 220, borderRadius: radius } });
+const styles = StyleSheet.create({ photo: { height: 200, borderRadius: radius } });

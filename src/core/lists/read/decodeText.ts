@@ -22,7 +22,8 @@ export function spellings(bytes: Uint8Array): { encoding: Encoding; words: strin
         decode(part, encoding).match(/[a-z]*[\u0080-\uFFFF][a-z\u0080-\uFFFF]{0,20}/gi) ?? [];
       return { encoding, words: [...new Set(words)].slice(0, 4).join(', ') };
     });
-  return spelled.filter(
-    ({ words }, index) => words && spelled.findIndex((other) => other.words === words) === index,
+  const readable = spelled.filter(({ words }) => words && !words.includes('\uFFFD'));
+  return readable.filter(
+    ({ words }, index) => readable.findIndex((other) => other.words === words) === index,
   );
 }
