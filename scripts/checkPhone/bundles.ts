@@ -17,7 +17,7 @@ const browserOnly = [
 ];
 
 const tooHeavyForStartUp = [
-  /^node_modules\/(pdfkit|fontkit|hucre|jschardet|@zip\.js)\//,
+  /^node_modules\/(pdfkit|fontkit|hucre|jschardet|iconv-lite|papaparse|@zip\.js)\//,
   /^src\/core\/(pdf|scan)\//,
   /vocabulary\.generated/,
 ];

@@ -12,6 +12,9 @@ import type { Device } from '../../src/core/device';
 import { writeGuide } from '../../src/core/guide/writeGuide';
 import { saveItems } from '../../src/core/home/items';
 import { HomeStore } from '../../src/core/home/store';
+import { exportList } from '../../src/core/lists/exportList';
+import { planImport } from '../../src/core/lists/plan';
+import { fileOf, openList } from '../../src/core/lists/read/openList';
 import type { Outcome } from '../../src/core/outcome';
 import { search } from '../../src/core/search/search';
 import { SearchIndex } from '../../src/core/search/searchIndex';
@@ -23,10 +26,8 @@ function must<Value>(outcome: Outcome<Value, string>): Value {
   return outcome.value;
 }
 
-async function picked({ files }: Device, name: string): Promise<PickedFile> {
-  const bytes = await files.read(name);
-  const read = async (start: number, end: number): Promise<typeof bytes> => bytes.slice(start, end);
-  return { name, size: bytes.length, read, async release() {} };
+async function picked({ files }: Device, path: string): Promise<PickedFile> {
+  return fileOf(path, await files.read(path));
 }
 
 async function runJobs(device: Device): Promise<void> {
@@ -42,6 +43,15 @@ async function runJobs(device: Device): Promise<void> {
 
   const guide = { wording: guideWording(t), codesPass: pass, password: 'open sesame' };
   must(await writeGuide(store, 'cache/guide.pdf', guide));
+
+  const exported = must(await exportList(store, { name: 'Things', withPhotos: true, pass }));
+  const latin1 = Uint8Array.from('Name,Where\nClé,Derrière la chaudière', (letter) =>
+    letter.charCodeAt(0),
+  );
+  for (const list of [await picked(device, exported.file.path), fileOf('a.csv', latin1)]) {
+    const { rows } = await planImport(store.home, must(await openList(list)));
+    if (rows.length !== 1) throw new Error(`${list.name} was misread.`);
+  }
 
   const secret = must(await homeSecret(store));
   must(await store.set(confirmedSecretSetting, secret.id));
