@@ -23,7 +23,9 @@ function everythingStored(page) {
         else parts.push(await (await entry.getFile()).text());
       }
     };
-    await read(await navigator.storage.getDirectory());
+    // A file that is being written cannot be read, so look again until all of them can.
+    const readAll = async () => read(await navigator.storage.getDirectory()).catch(readAll);
+    await readAll();
     return parts.join('\n');
   });
 }

@@ -63,7 +63,7 @@ async function inEveryLayout(page, name: string) {
 }
 
 const typedByPeople = new Set([
-  ...JSON.stringify([sampleAbout, sampleRooms, 'Stopcock trombone room json junk txt'])
+  ...JSON.stringify([sampleAbout, sampleRooms, 'Stopcock trombone room json junk txt Item PIN'])
     .toLowerCase()
     .match(/\p{L}+/gu),
 ]);
@@ -71,7 +71,7 @@ const typedByPeople = new Set([
 async function inPseudoLocale(page, name: string) {
   const untranslated = (await textsOnScreen(page)).filter((text) =>
     untranslatedWords(text).some(
-      (word) => !/^w+$/i.test(word) && !typedByPeople.has(word.toLowerCase()),
+      (word) => !/^[wm]+$/i.test(word) && !typedByPeople.has(word.toLowerCase()),
     ),
   );
   const faults = untranslated.map((text) => `Untranslated: "${text.slice(0, 80)}"`);

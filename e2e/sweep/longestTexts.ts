@@ -10,7 +10,7 @@ import { ok, valueOf } from '../../src/core/outcome';
 
 /** Wide letters, with one word too long for any line. */
 export const longest = (length: number) =>
-  `${'W'.repeat(Math.min(length, 40))}${' www wwwwww'.repeat(length)}`.slice(0, length - 1) + 'w';
+  `${'W'.repeat(Math.min(length, 40))}${' wmw mwmmwm'.repeat(length)}`.slice(0, length - 1) + 'w';
 
 /** Adds a room, items, a pin and a contact in which every text is as long as it may be. */
 export async function addLongestTexts(store) {

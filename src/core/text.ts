@@ -1,5 +1,5 @@
 /** Counts an emoji or a rare Chinese character once, where `length` counts it twice. */
-export function characterCount(text: string): number {
+function characterCount(text: string): number {
   return [...text].length;
 }
 

@@ -15,7 +15,7 @@ type OptionProps = {
 };
 
 /** A whole row that is one radio button, tick box or switch. */
-export function Option({ role, label, detail, checked, onPress }: OptionProps): ReactNode {
+function Option({ role, label, detail, checked, onPress }: OptionProps): ReactNode {
   const { colours, scale } = useTheme();
   const mark = role === 'switch' ? <SwitchMark on={checked} /> : <Mark {...{ role, checked }} />;
   const isCramped = scale >= 2.5 || (role === 'switch' && scale >= 1.5);

@@ -1,7 +1,7 @@
 import { NavigationContext, type ParamListBase } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FlatList,
@@ -134,19 +134,30 @@ function Frame({ footer, keepsFocus, heading, children }: FrameProps & Heading):
           ]}
         >
           {children}
-          {footer ? (
-            <View style={[styles.footer, { borderColor: colours.hairline }]}>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.column, styles.footerColumn]}
-              >
-                {footer}
-              </ScrollView>
-            </View>
-          ) : null}
+          {footer ? <Footer>{footer}</Footer> : null}
         </View>
       </KeyboardAvoidingView>
     </LastPressedContext>
+  );
+}
+
+/** At the largest text it scrolls, and then the keyboard can reach it to do so. */
+function Footer({ children }: { children: ReactNode }): ReactNode {
+  const { colours } = useTheme();
+  const [frameHeight, setFrameHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  return (
+    <View style={[styles.footer, { borderColor: colours.hairline }]}>
+      <ScrollView
+        tabIndex={contentHeight > frameHeight + 1 ? 0 : undefined}
+        onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, styles.footerColumn]}
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 

@@ -69,6 +69,8 @@ export function saveItems(edit: Edit, inputs: Iterable<ItemInput>): Outcome<void
     if (!earlier && edit.home.deleted.has(input.id)) return refuse('itemGone');
     const item = placed(edit.home, merged(earlier, input, edit.now), earlier);
     if (code !== undefined) item.hasCode = code !== null;
+    // Leave to print one code is not leave to print the next.
+    if (code === null && earlier?.hasCode) item.codeInGuide = false;
     const problem = problemWith(edit.home, item, earlier);
     if (problem) return refuse(problem);
 

@@ -69,7 +69,7 @@ export function ItemRow(props: Props): ReactNode {
   );
 }
 
-export function Thumbnail({ item }: { item: Item }): ReactNode {
+function Thumbnail({ item }: { item: Item }): ReactNode {
   const { accents } = useTheme();
   const [photo] = item.photos;
   if (photo) return <StoredPhoto photo={photo} size="thumbnail" style={styles.thumbnail} />;
