@@ -95,7 +95,7 @@ test('a backup file restores into a fresh profile, and its code is revealed', as
   await button(page, 'Make the file').click();
   await enterPin(page);
   const words = await copyRecoveryWords(page);
-  const file = await catchDownload(page, () => button(page, 'Save').click());
+  const file = await catchDownload(page, () => button(page, 'Save file').click());
   expect(file.name).toMatch(/^Home Guide backup \d{4}-\d\d-\d\d\.zip$/);
 
   const profile = await browser.newContext({ baseURL });

@@ -111,7 +111,7 @@ test('a pin is placed without pointing, keeps to its photo, and goes with it', a
   await chooseItem(page, 'Meter');
   await button(page, 'Done').click();
 
-  await button(page, 'Change pin 1').click();
+  await button(page, 'Move or remove a pin').click();
   await button(page, 'Move pin left').click();
   await field(page, 'Label').fill('Red dial');
   await button(page, 'Save').click();

@@ -42,7 +42,7 @@ test('a thing that is not found can be added, and is then found', async ({ page 
   await expect(button(page, /^Torch.*Another name for “flashlight”/)).toBeVisible();
 });
 
-test('a quick find offers to add, opens one match, and lists the shutoff first', async ({
+test('a quick find offers to add, opens one match, and answers with the shutoff', async ({
   page,
 }) => {
   await open(page, 'find/water');
@@ -58,10 +58,11 @@ test('a quick find offers to add, opens one match, and lists the shutoff first',
   await addItem(page, { name: 'Plunger' });
   await goHome(page);
   await button(page, 'Water').click();
-  await expect(button(page, /^(Plunger|Water shutoff)/)).toHaveText([
-    /Behind the furnace/,
-    /Plunger/,
-  ]);
+  await expect(page.getByRole('heading')).toHaveText(['Water', 'Water shutoff', 'Other items']);
+  await expect(text(page, 'Behind the furnace')).toBeInViewport();
+  await expect(button(page, /^Plunger/)).toBeVisible();
+  await button(page, 'Open this item: Water shutoff').click();
+  await expect(button(page, 'Edit')).toBeVisible();
 
   await open(page, 'find/nonsense');
   await expect(heading(page, 'Not found')).toBeVisible();

@@ -128,7 +128,7 @@ test('a container takes its contents along, and leaves them when deleted @upkeep
   await expect(heading(page, 'What is in it')).toBeVisible();
 
   await button(page, 'I moved it').click();
-  await button(page, /^Inside something/).click();
+  await button(page, /^Kept in/).click();
   // Neither itself nor what it holds is offered.
   await expect(text(page, 'There is nothing to choose yet.')).toBeVisible();
   await button(page, 'Cancel').click();
@@ -158,7 +158,7 @@ test('the guide shows a path, but never through a container that is left out @up
   await addItem(page, { name: 'Tin', where: 'Top shelf', room: 'Pantry' });
   await addItem(page, { name: 'Matches' });
   await button(page, 'I moved it').click();
-  await button(page, /^Inside something/).click();
+  await button(page, /^Kept in/).click();
   await pickItem(page, 'Tin');
   await expect(button(page, 'Room, Pantry')).toBeVisible();
   await button(page, 'Save').click();
@@ -183,7 +183,7 @@ test('six favorites join Quick finds, and a seventh takes the place of one @upke
   }
   await addItem(page, { name: 'Scarf' });
   await more(page, 'Add to favorites');
-  await button(page, 'Take off Diary').click();
+  await button(page, 'Replace Diary').click();
   await expect(page.getByTestId('toast')).toHaveText('Added to Quick finds');
 
   await goHome(page);
@@ -206,7 +206,7 @@ test('a reminder comes due on Home, is done, and goes to a calendar @upkeep', as
   await expect(text(page, /^Next on May 30, 2027/)).toBeVisible();
 
   await button(page, 'Add to my calendar: Furnace').click();
-  const file = await catchDownload(page, () => button(page, 'Save').click());
+  const file = await catchDownload(page, () => button(page, 'Save file').click());
   expect(file.name).toBe('Reminder Furnace.ics');
   expect(String(file.buffer)).not.toContain('stairs');
   const events = new ICAL.Component(ICAL.parse(String(file.buffer)))
@@ -253,7 +253,7 @@ test('the code on a printed label opens its item @upkeep', async ({ page }) => {
   await more(page, 'Print a label');
   await page.getByRole('switch', { name: 'Put photos on the labels' }).click();
   await button(page, 'Make 1 label').click();
-  const { buffer } = await catchDownload(page, () => button(page, 'Save').click());
+  const { buffer } = await catchDownload(page, () => button(page, 'Save file').click());
   const labels = await readLabels(await readPdf(buffer));
   expect(labels.map(({ link }) => link)).toEqual([address]);
 
@@ -300,7 +300,7 @@ test('all of it comes back from Recently deleted, and from a backup @upkeep', as
   await button(page, 'Make the file').click();
   await typeNewPin();
   const recoveryWords = await copyRecoveryWords(page);
-  const file = await catchDownload(page, () => button(page, 'Save').click());
+  const file = await catchDownload(page, () => button(page, 'Save file').click());
 
   await page.goto('/?store=other#/restore');
   await pickFiles(button(page, 'Open a backup file'), file);

@@ -13,7 +13,7 @@ export async function pressMakeGuide(page: Page) {
 
 /** Saves the guide that the preview shows. */
 export async function saveGuide(page: Page) {
-  return (await catchDownload(page, () => button(page, 'Save').click())).buffer;
+  return (await catchDownload(page, () => button(page, 'Save file').click())).buffer;
 }
 
 /** The guide with the remembered choices and no codes. Ends on its preview. */

@@ -55,7 +55,7 @@ export const guide = {
   password: {
     title: 'Choose a password',
     label: 'Password',
-    hint: 'The reader needs it to open the guide. Tell it to them apart from the file. It is not saved.',
+    hint: 'The reader needs it to open the guide. Do not send it with the file. It is not saved.',
     use: 'Use this password',
     passwordTooShort: `Use at least ${passwordLength.least} letters or numbers.`,
     passwordUnusable: `Use up to ${passwordLength.most} plain letters, numbers and signs, without accents or emoji. Then it opens on any device.`,
@@ -73,10 +73,10 @@ export const guide = {
     },
     add: {
       water: 'Add the water shutoff',
-      electric: 'Add the fuse box',
+      electric: 'Add the breaker box',
       gas: 'Add the gas shutoff',
     },
-    newName: { water: 'Water shutoff', electric: 'Fuse box', gas: 'Gas shutoff' },
+    newName: { water: 'Water shutoff', electric: 'Breaker box', gas: 'Gas shutoff' },
     noGas: 'This home has no gas',
     privateThings: 'The guide says where keys, a safe or papers are kept.',
     codeInText: 'A note seems to hold a code, which would be printed.',
@@ -96,9 +96,8 @@ export const guide = {
     hasCodes_one: 'This guide holds {{count, number}} code. Give it only to people you trust.',
     hasCodes_other: 'This guide holds {{count, number}} codes. Give it only to people you trust.',
     locked: 'It opens only with your password. To print it, save it and open it first.',
-    missingPictures:
-      'A picture is missing or damaged for: {{names}}. Add the picture again to print it.',
-    unreadableCodes: 'The code could not be opened for: {{names}}. Type it in again to print it.',
+    missingPictures: 'A picture is missing or damaged for {{names}}. Add it again to print it.',
+    unreadableCodes: 'The code could not be opened for {{names}}. Type it in again to print it.',
     noSpace: 'Not enough space to make the guide. Free up some space, or turn off photos.',
     writeFailed: 'The guide could not be made. Please try again.',
     page: 'Page {{page, number}} of {{pages, number}}',
@@ -108,7 +107,7 @@ export const guide = {
     nextPage: 'Next page',
     failed: 'The preview could not be shown. You can still save the file and open it.',
   },
-  handOver: { send: 'Share', save: 'Save', print: 'Print' },
+  handOver: { send: 'Share', save: 'Save file', print: 'Print' },
   about: {
     title: 'About this home',
     empty: 'Name, address and who to call',

@@ -14,5 +14,5 @@ export const home = {
   reorderRooms: 'Change the order of rooms',
   unfinished: 'Not saved yet: {{name}}',
   unfinishedNoName: 'An item is not saved yet',
-  carryOn: 'Carry on where you stopped',
+  carryOn: 'Pick up where you left off',
 } as const;

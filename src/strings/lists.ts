@@ -94,8 +94,8 @@ export const lists = {
     startDay: 'First reminder day',
     checkedAt: 'Last checked',
     photos: 'Photos',
-    id: 'Spotting doubles',
-    ref: 'Spotting doubles',
+    id: 'Finding duplicates',
+    ref: 'Finding duplicates',
     entryType: 'Telling items from folders',
   },
   problems: {
@@ -126,7 +126,7 @@ export const lists = {
     roomTooLong: '“{{subject}}” is too long to be a room, so it goes in “Where is it”.',
     notUnderstood: 'We could not use what is under “{{subject}}”, so it goes in the note.',
     codeLooksChanged:
-      'Its code looks like a date or a sum. The spreadsheet may have changed it, so check it afterward.',
+      'Its code looks like a date or a formula. The spreadsheet may have changed it, so check it afterward.',
     codeInText: 'Its name, place or note seems to hold a code. You can move it to the code field.',
     containerNotFound:
       'We could not tell which thing in its room it is kept in, so that goes in the note.',

@@ -7,7 +7,7 @@ export const room = {
   items: 'Items',
   empty: 'Nothing is saved in this room yet.',
   noRoomEmpty: 'Every item has a room.',
-  selectItems: 'Select several',
+  selectItems: 'Select several items',
   tools: 'Change this room',
   name: 'Room name',
   rename: 'Rename',
@@ -24,7 +24,7 @@ export const room = {
   },
   delete: {
     button: 'Delete room',
-    question: 'Delete {{name}}?',
+    question: 'Delete “{{name}}”?',
     empty: 'You can put it back for 30 days, from Recently deleted in Settings.',
     items_one:
       'It has 1 item. You can move it to “No room”, or delete it with the room. Deleted things can be put back for 30 days.',
@@ -37,7 +37,7 @@ export const room = {
     done: 'Room deleted',
   },
   order: {
-    title: 'Reorder rooms',
+    title: 'Order of rooms',
     why: 'Rooms are listed in this order on Home and in your guide.',
     up: 'Move up',
     down: 'Move down',
@@ -86,8 +86,11 @@ export const room = {
     labelled: 'Pin {{number}}: {{label}}',
     place: 'Place a pin',
     change: 'Change pin {{number}}',
+    changeAny: 'Move or remove a pin',
+    whichQuestion: 'Which pin?',
     placeAgain: 'Place pin {{number}} again',
     tapHint: 'Tap the spot where the thing is.',
+    chooseHint: 'Now choose what is at this spot.',
     moveHint: 'Tap the new spot for {{name}}.',
     withButtons: 'Place it with buttons',
     startQuestion: 'Where should the pin start?',
@@ -157,7 +160,7 @@ export const room = {
     nextTo: '{{place}}, next to {{thing}}',
     near: '{{place}}, near {{thing}}',
     the: {
-      bathtub: 'the bath',
+      bathtub: 'the bathtub',
       bed: 'the bed',
       chair: 'the chair',
       dishwasher: 'the dishwasher',

@@ -1,6 +1,6 @@
 /** What the things in a scan are called on the model. */
 export const scanThings = {
-  bathtub: 'Bath',
+  bathtub: 'Bathtub',
   bed: 'Bed',
   chair: 'Chair',
   dishwasher: 'Dishwasher',

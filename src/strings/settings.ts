@@ -46,7 +46,7 @@ export const settings = {
     parts: {
       stays: {
         title: 'It stays with you',
-        text: 'Everything you save stays on this device. There are no accounts, no adverts and no tracking. We receive nothing.',
+        text: 'Everything you save stays on this device. There are no accounts, no ads and no tracking. We receive nothing.',
       },
       codes: {
         title: 'Codes are locked',

@@ -11,9 +11,9 @@ export const setup = {
   offer: {
     message: 'What else would you need in a hurry?',
     open: 'Starter checklist',
-    putAway: 'Put away',
-    putAwaySpoken: 'Put away the starter checklist',
-    putAwayDone: 'You can find it again under “Add many things”.',
+    putAway: 'Hide this',
+    putAwaySpoken: 'Hide this starter checklist',
+    putAwayDone: 'You can find it again under “Add many things at once”.',
   },
   photos: {
     title: 'Photos first',
@@ -55,9 +55,9 @@ export const setup = {
         usually: 'On the pipe beside the gas meter. Note where its wrench or key is too.',
       },
       electric: {
-        name: 'Fuse box',
+        name: 'Breaker box',
         usually:
-          'Turns off the electricity. Often in the basement, garage or hall, or under the stairs.',
+          'Also called the fuse box. It turns off the electricity. Often in the basement, garage or hall, or under the stairs.',
       },
       heating: {
         name: 'Furnace or boiler',
@@ -71,16 +71,16 @@ export const setup = {
         name: 'Smoke alarms',
         usually: 'On the ceiling of each floor, and near bedrooms. Note which battery they take.',
       },
-      firstAid: { name: 'First aid kit', usually: 'Often in the bathroom or a kitchen cupboard.' },
+      firstAid: { name: 'First aid kit', usually: 'Often in the bathroom or a kitchen cabinet.' },
       medicines: {
         name: 'Medicines',
-        usually: 'Often in a high cupboard, beside the bed, or in the fridge.',
+        usually: 'Often in a high cabinet, beside the bed, or in the fridge.',
       },
       flashlight: {
         name: 'Flashlight',
-        usually: 'Often beside the bed, in a kitchen drawer, or near the fuse box.',
+        usually: 'Often beside the bed, in a kitchen drawer, or near the breaker box.',
       },
-      spareKey: { name: 'Spare key', usually: 'Often with a neighbor, or in a key safe outside.' },
+      spareKey: { name: 'Spare key', usually: 'Often with a neighbor, or in a lockbox outside.' },
       alarm: {
         name: 'Burglar alarm',
         usually: 'The keypad is often just inside the main door. Its number goes under Code.',
@@ -99,7 +99,7 @@ export const setup = {
         usually: 'Food, leash and carrier. Often in the kitchen or by the back door.',
       },
       bins: {
-        name: 'Trash bins',
+        name: 'Trash cans',
         usually: 'Often beside or behind the house. Note which day they go out.',
       },
     },

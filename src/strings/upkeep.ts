@@ -15,12 +15,12 @@ export const upkeep = {
   favourite: {
     add: 'Add to favorites',
     addDetail: 'Shows it in Quick finds on Home',
-    remove: 'Take off favorites',
+    remove: 'Remove from favorites',
     added: 'Added to Quick finds',
-    removed: 'Taken off Quick finds',
-    fullTitle: 'Which favorite should make room?',
+    removed: 'Removed from Quick finds',
+    fullTitle: 'Which favorite should it replace?',
     full: 'You can have {{count}} favorites. The one you choose stays saved in your home.',
-    replace: 'Take off {{name}}',
+    replace: 'Replace {{name}}',
   },
   lend: {
     action: 'I lent it to someone',
@@ -50,9 +50,9 @@ export const upkeep = {
   move: {
     was: 'It was: {{place}}',
     where: 'Where is it now',
-    container: 'Inside something',
+    container: 'Kept in',
     noContainer: 'Not inside anything',
-    containerTitle: 'What is it inside?',
+    containerTitle: 'What is it kept in?',
     takeOut: 'It is not inside anything',
     contentsFollow: 'The things in it move with it.',
     saved: 'New place saved',
@@ -72,7 +72,7 @@ export const upkeep = {
   },
   walk: {
     title: 'Is it still there?',
-    introduction: 'These things have not been checked for a year. Choose a room and have a look.',
+    introduction: 'These things have not been checked for a year. Choose a room and take a look.',
     nothing:
       'There is nothing to check. Things show up here when you have not checked them for a year.',
     toCheck: '{{count, number}} to check',
@@ -141,10 +141,10 @@ export const upkeep = {
     title: 'Print labels',
     action: 'Print a label',
     introduction:
-      'Large tags for valves, boxes and cupboard doors. Each has a square code that opens its thing when you scan it with this device.',
-    addItem: 'Add a thing',
+      'Large tags for valves, boxes and cabinet doors. Each has a square code that opens its item when you scan it with this device.',
+    addItem: 'Choose item',
     addRoom: 'Add a whole room',
-    chooseItem: 'Which thing needs a label?',
+    chooseItem: 'Which item needs a label?',
     language: 'en',
     withPhotos: 'Put photos on the labels',
     make_zero: 'Make labels',
@@ -162,8 +162,8 @@ export const upkeep = {
     placeMissing: 'Say where it is now: type the place, choose another room or add a photo.',
     borrowerMissing: 'Type who has it, such as “Sam next door”.',
     reminderInvalid: 'Something is not right yet. Fix the part marked in red.',
-    noLabels: 'Add at least one thing to label.',
+    noLabels: 'Add at least one item to label.',
     roomEmpty: 'That room has nothing in it. Choose another one.',
-    tooManyLabels: `You can make ${mostLabels} labels at a time. Add fewer things.`,
+    tooManyLabels: `You can make ${mostLabels} labels at a time. Choose fewer items.`,
   },
 } as const;

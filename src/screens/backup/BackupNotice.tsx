@@ -1,4 +1,5 @@
 import { useAtomValue } from 'jotai';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { backupNotice, type Storage } from '../../core/backup/notice';
@@ -20,6 +21,11 @@ export function BackupNotice(): ReactNode {
   const notice = backupNotice(useAtomValue(homeAtom), useBackupStatus(), storage, clock.now());
   if (!notice) return null;
   return (
-    <Button kind="quiet" label={t(`backup.notice.${notice}`)} onPress={() => navigate('Backup')} />
+    <Button
+      kind="quiet"
+      icon={ShieldAlert}
+      label={t(`backup.notice.${notice}`)}
+      onPress={() => navigate('Backup')}
+    />
   );
 }

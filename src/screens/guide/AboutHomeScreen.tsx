@@ -1,17 +1,10 @@
-import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  aboutHomeSetting,
-  aboutLimits,
-  dialable,
-  saveNameAndAddress,
-  type Contact,
-} from '../../core/guide/aboutHome';
-import { useDevice, useSetting, useStore } from '../../state/home';
+import { aboutHomeSetting, aboutLimits, saveNameAndAddress } from '../../core/guide/aboutHome';
+import { useSetting, useStore } from '../../state/home';
 import { Button } from '../../ui/Button';
-import { Card, Section } from '../../ui/Card';
+import { Section } from '../../ui/Card';
 import { Field } from '../../ui/Field';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -20,6 +13,7 @@ import { useToast } from '../../ui/toasts';
 import { useLeaveQuestion } from '../app/useLeaveQuestion';
 import { useProblem } from '../app/useProblem';
 import { useNavigator } from '../routes';
+import { ContactCard } from './ContactCard';
 
 export function AboutHomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -70,7 +64,14 @@ export function AboutHomeScreen(): ReactNode {
       />
       <Section title={t('guide.about.contacts')}>
         {about.contacts.map((contact) => (
-          <ContactCard key={contact.id} contact={contact} />
+          <ContactCard key={contact.id} contact={contact}>
+            <Button
+              kind="quiet"
+              label={t('guide.about.change')}
+              spoken={t('guide.about.changeNamed', { name: contact.name || contact.role })}
+              onPress={() => navigation.navigate('Contact', { contactId: contact.id })}
+            />
+          </ContactCard>
         ))}
         {about.contacts.length < aboutLimits.contacts ? (
           <Button
@@ -83,34 +84,5 @@ export function AboutHomeScreen(): ReactNode {
         )}
       </Section>
     </Screen>
-  );
-}
-
-function ContactCard({ contact: { id, name, role, phone } }: { contact: Contact }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigator();
-  const { links } = useDevice();
-  const [cannotCall, setCannotCall] = useState(false);
-  const who = name || role;
-  const label = t('guide.about.call', { phone });
-  return (
-    <Card>
-      <Text face="bold">{name && role ? t('guide.paper.contact', { name, role }) : who}</Text>
-      <Button
-        icon={Phone}
-        label={label}
-        spoken={`${label}, ${who}`}
-        onPress={async () =>
-          setCannotCall(!dialable(phone) || !(await links.call(dialable(phone))))
-        }
-      />
-      <Notice message={cannotCall ? t('guide.about.cannotCall', { phone }) : null} />
-      <Button
-        kind="quiet"
-        label={t('guide.about.change')}
-        spoken={t('guide.about.changeNamed', { name: who })}
-        onPress={() => navigation.navigate('Contact', { contactId: id })}
-      />
-    </Card>
   );
 }

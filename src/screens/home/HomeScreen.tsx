@@ -44,13 +44,7 @@ export function HomeScreen(): ReactNode {
       )}
       after={
         <>
-          {about.contacts.length > 0 ? (
-            <Button
-              kind="quiet"
-              label={t('home.whoToCall')}
-              onPress={() => navigation.navigate('AboutHome')}
-            />
-          ) : null}
+          <ChecklistOffer />
           <Button
             kind="quiet"
             label={t('home.addMany')}
@@ -78,7 +72,6 @@ export function HomeScreen(): ReactNode {
         <Button label={t('home.addRoom')} onPress={() => navigation.navigate('AddRoom')} />
       </ButtonRow>
       <UnfinishedItem />
-      <ChecklistOffer />
       <DueNotice />
       <BackupNotice />
       <Text kind="heading">{t('home.rooms')}</Text>

@@ -1,15 +1,19 @@
 import { useAtomValue } from 'jotai';
 import Lock from 'lucide-react-native/icons/lock';
+import Phone from 'lucide-react-native/icons/phone';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { favouritesAtom } from '../../state/home';
+import { aboutHomeSetting } from '../../core/guide/aboutHome';
+import { favouritesAtom, useSetting } from '../../state/home';
 import { Section } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
+import { useSheet } from '../../ui/sheets';
 import { Text } from '../../ui/Text';
 import { radius, space, target, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { Touchable, type OnPress } from '../../ui/Touchable';
+import { ContactCard } from '../guide/ContactCard';
 import { categoryLook, type Look } from '../item/categoryLook';
 import { useNavigator } from '../routes';
 
@@ -33,6 +37,7 @@ export function QuickFinds(): ReactNode {
             onPress={() => navigation.navigate('QuickFind', { subject })}
           />
         ))}
+        <WhoToCall />
         {favourites.map(({ id, name }) => (
           <Tile
             key={id}
@@ -47,12 +52,34 @@ export function QuickFinds(): ReactNode {
   );
 }
 
+function WhoToCall(): ReactNode {
+  const { t } = useTranslation();
+  const show = useSheet();
+  const { contacts } = useSetting(aboutHomeSetting);
+  if (contacts.length === 0) return null;
+  return (
+    <Tile
+      label={t('home.whoToCall')}
+      icon={Phone}
+      accent="brick"
+      onPress={() =>
+        show({
+          title: t('home.whoToCall'),
+          cancelLabel: t('common.close'),
+          content: () =>
+            contacts.map((contact) => <ContactCard key={contact.id} contact={contact} />),
+        })
+      }
+    />
+  );
+}
+
 function Tile({
   label,
   icon,
   accent,
   onPress,
-}: Look & { label: string; onPress(): void }): ReactNode {
+}: Look & { label: string; onPress: OnPress }): ReactNode {
   const { accents, stacked, scale } = useTheme();
   const { ink, tint } = accents[accent];
   return (

@@ -92,7 +92,7 @@ export function PinPlacerScreen({ route }: PropsOf<'PinPlacer'>): ReactNode {
         </>
       }
     >
-      <Text>{t('room.pin.tapHint')}</Text>
+      <Text>{t(spot ? 'room.pin.chooseHint' : 'room.pin.tapHint')}</Text>
       <RoomViewer
         roomName={room.name}
         {...{ views, view, pins }}

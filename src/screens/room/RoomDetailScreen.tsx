@@ -16,6 +16,7 @@ import { Text } from '../../ui/Text';
 import { GoneScreen } from '../app/GoneScreen';
 import { ItemRow } from '../item/ItemRow';
 import { useNavigator, type PropsOf } from '../routes';
+import { ChangePinButton } from './ChangePinButton';
 import { RoomTools } from './RoomTools';
 import { pinName, useRoomPins, type NumberedPin } from './useRoomPins';
 import { PinTag } from './viewer/PinTag';
@@ -62,6 +63,7 @@ function RoomDetail({ room, roomId, pinId }: Props): ReactNode {
           onPress={() => navigation.navigate('SelectItems', { roomId })}
         />
       ) : null}
+      <ChangePinButton pins={pins} />
       {room ? <RoomTools room={room} itemCount={items.length} pinCount={pins.length} /> : null}
     </>
   );
@@ -82,7 +84,7 @@ function RoomDetail({ room, roomId, pinId }: Props): ReactNode {
       </Text>
       {waiting[0] ? (
         <Notice kind="info" message={t('room.pin.waiting', { count: waiting.length })}>
-          <ChangePin pin={waiting[0]} isWaiting />
+          <PlaceAgain pin={waiting[0]} />
         </Notice>
       ) : null}
       {room && view ? (
@@ -131,20 +133,22 @@ function PinnedItem({ item, pins, waiting }: ItemProps): ReactNode {
           <PinTag number={pins[0].number} size={38} />
         </View>
       ) : null}
-      {pins.map((pin) => (
-        <ChangePin key={pin.id} pin={pin} isWaiting={waiting.includes(pin)} />
-      ))}
+      {pins
+        .filter((pin) => waiting.includes(pin))
+        .map((pin) => (
+          <PlaceAgain key={pin.id} pin={pin} />
+        ))}
     </>
   );
 }
 
-function ChangePin({ pin, isWaiting }: { pin: NumberedPin; isWaiting: boolean }): ReactNode {
+function PlaceAgain({ pin }: { pin: NumberedPin }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigator();
   return (
     <Button
       kind="quiet"
-      label={t(isWaiting ? 'room.pin.placeAgain' : 'room.pin.change', { number: pin.number })}
+      label={t('room.pin.placeAgain', { number: pin.number })}
       onPress={() => navigation.navigate('ChangePin', { pinId: pin.id })}
     />
   );

@@ -10,6 +10,7 @@ import { GoneScreen } from '../app/GoneScreen';
 import { ItemDetail } from '../item/ItemDetailScreen';
 import { ItemRow } from '../item/ItemRow';
 import { useNavigator, type PropsOf } from '../routes';
+import { MainFind } from './MainFind';
 
 export function QuickFindScreen({ route }: PropsOf<'QuickFind'>): ReactNode {
   // A link can name anything.
@@ -36,10 +37,12 @@ function Finds({ subject }: { subject: QuickSubject }): ReactNode {
     );
   }
   if (items.length === 1) return <ItemDetail key={first.id} item={first} />;
+  // No key or code is likelier to be wanted than another.
+  const leadsWithShutoff = !lacksMain && subject !== 'keys' && subject !== 'codes';
   return (
     <ListScreen
       title={title}
-      entries={items}
+      entries={leadsWithShutoff ? items.slice(1) : items}
       keyOf={({ id }) => id}
       renderEntry={(item) => <ItemRow item={item} />}
       after={
@@ -47,6 +50,13 @@ function Finds({ subject }: { subject: QuickSubject }): ReactNode {
           <Button {...add} onPress={() => navigation.navigate('ItemEditor', newItem)} />
         ) : null
       }
-    />
+    >
+      {leadsWithShutoff ? (
+        <>
+          <MainFind item={first} />
+          <Text kind="heading">{t('search.otherFinds')}</Text>
+        </>
+      ) : null}
+    </ListScreen>
   );
 }

@@ -33,7 +33,6 @@ export function ChecklistOffer(): ReactNode {
       <ButtonRow>
         <Button label={t('setup.offer.open')} onPress={() => navigation.navigate('Checklist')} />
         <Button
-          kind="quiet"
           label={t('setup.offer.putAway')}
           spoken={t('setup.offer.putAwaySpoken')}
           onPress={putAway}
