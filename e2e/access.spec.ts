@@ -71,7 +71,7 @@ test('recording, finding, unlocking and printing work by keyboard alone', async 
   await expect(heading(page, 'Before you share')).toBeFocused();
   await reach(page, button(page, 'Make the guide'));
   const download = page.waitForEvent('download');
-  await reach(page, button(page, 'Save'));
+  await reach(page, button(page, 'Save file'));
   expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
 });
 

@@ -78,7 +78,7 @@ test('a reload in the middle of a restore leaves the old home or the new', async
   await button(page, 'Make the file').click();
   await enterPin(page);
   await copyRecoveryWords(page);
-  const backup = await catchDownload(page, () => button(page, 'Save').click());
+  const backup = await catchDownload(page, () => button(page, 'Save file').click());
   await addItem(page, { name: 'Ladder', room: 'Cellar' });
 
   await open(page, 'restore');

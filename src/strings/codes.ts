@@ -21,7 +21,8 @@ export const codes = {
   },
   pin: {
     chooseTitle: 'Choose a PIN',
-    chooseWhy: 'It keeps your codes hidden from anyone else who uses this device.',
+    chooseWhy:
+      'It keeps your codes and recovery words hidden from anyone else who uses this device.',
     newPin: 'New PIN',
     newPinHint: '{{least}} to {{most}} digits',
     again: 'Type it again',
@@ -66,7 +67,7 @@ export const codes = {
     wordCount_other: 'That is {{count}} words. There should be 12.',
     unknownWord: 'Word {{position}}, “{{word}}”, is not a recovery word. Check its spelling.',
     wrongWord: 'Word {{position}}, “{{word}}”, is not right. Check it against your sheet.',
-    wordsSwapped: 'Word {{position}} and the word after it are the wrong way round. Swap them.',
+    wordsSwapped: 'Word {{position}} and the word after it are in the wrong order. Swap them.',
     wrongWords: 'These are not the right words. Check that you have the right sheet.',
     none: 'I don’t have the words',
     startAgainTitle: 'Start again without the words?',

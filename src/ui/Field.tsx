@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useId, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -49,6 +49,7 @@ export function Field(props: Props): ReactNode {
   const { t } = useTranslation();
   const { colours, dark, stacked } = useTheme();
   const textStyle = useTextStyle({ face: secret && 'code' });
+  const hintId = useId();
   const [focused, setFocused] = useState(false);
   const excess = limit ? [...input.value.trim()].length - limit : 0;
   const problem = excess > 0 ? t('common.tooLong', { count: excess }) : error;
@@ -66,13 +67,14 @@ export function Field(props: Props): ReactNode {
         </Text>
       )}
       {hint ? (
-        <Text kind="small" tone="inkSoft">
+        <Text kind="small" tone="inkSoft" id={hintId} aria-hidden>
           {hint}
         </Text>
       ) : null}
       <View>
         <TextInput
           aria-label={label}
+          {...(hint && { accessibilityHint: hint, 'aria-describedby': hintId })}
           aria-invalid={Boolean(problem)}
           allowFontScaling={false}
           autoComplete="off"

@@ -78,7 +78,7 @@ export function ListScreen<Entry>(props: ListScreenProps<Entry>): ReactNode {
           <View style={styles.entry}>{renderEntry(item, index)}</View>
         )}
         initialNumToRender={8}
-        windowSize={7}
+        windowSize={5}
         removeClippedSubviews={false}
         scrollEnabled={scrollEnabled}
         keyboardShouldPersistTaps="handled"

@@ -5,7 +5,7 @@ import { storePhoto } from '../../core/home/photos';
 import { savePin } from '../../core/home/pins';
 import { saveRoom } from '../../core/home/rooms';
 import { valueOf } from '../../core/outcome';
-import { launch, press, see } from '../../platform/test/testApp';
+import { launch, press } from '../../platform/test/testApp';
 import { openStore, testDevice, testPhoto } from '../../platform/test/testDevice';
 import { stackRoutes, tabRoutes } from '../routes';
 
@@ -57,7 +57,7 @@ test("the system's bold text and reduced motion are followed", async () => {
   jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
   await launch();
   await press('Add item');
-  const [hint] = await see(/Under the sink/);
+  const [hint] = await screen.findAllByText(/Under the sink/, { includeHiddenElements: true });
   expect(hint).toHaveStyle({ fontFamily: 'AtkinsonHyperlegibleNext-Bold' });
   const slides = screen.root.findAll((node) => node.props.stackAnimation !== undefined);
   expect(new Set(slides.map((node) => node.props.stackAnimation))).toEqual(new Set(['none']));

@@ -40,13 +40,13 @@ export function ItemDetail({ item }: { item: Item }): ReactNode {
     <Screen title={item.name}>
       <WhereTag item={item} />
       <Photos item={item} />
-      <RoomAndPins item={item} />
       {item.note ? (
         <Section title={t('item.note')}>
           <Text selectable>{item.note}</Text>
         </Section>
       ) : null}
       {item.hasCode ? <ItemCode itemId={item.id} /> : null}
+      <RoomAndPins item={item} />
       <ItemContents item={item} />
       {item.alsoCalled ? (
         <Text tone="inkSoft">{t('item.alsoCalledLine', { names: item.alsoCalled })}</Text>
@@ -54,7 +54,6 @@ export function ItemDetail({ item }: { item: Item }): ReactNode {
       <ItemUpkeep item={item} />
       <Section>
         <Button
-          kind="filled"
           icon={Pencil}
           label={t('item.edit')}
           onPress={() => navigation.navigate('EditItem', { itemId: item.id })}
