@@ -9,9 +9,10 @@ import {
   fakePhone,
   filesOn,
   isAndroid,
+  phoneDevice,
   world,
 } from '../test/phone/fakePhone';
-import { must, testPhoto } from '../test/testDevice';
+import { must, openStore, testPhoto } from '../test/testDevice';
 
 const text = (words: string) => new Uint8Array(Buffer.from(words));
 
@@ -22,6 +23,14 @@ beforeEach(() => void (phone = fakePhone()));
 
 test.each(deviceContract)('$name', async ({ observe, expected }) => {
   expect(await observe(phone)).toEqual(expected);
+});
+
+test.each([true, false])('there is a tip jar only where there is a store: %s', async (hasStore) => {
+  world.hasStore = hasStore;
+  const device = phoneDevice();
+  await openStore(device);
+  expect(device.tipStore !== null).toBe(hasStore);
+  expect(world.store.visits).toBe(0);
 });
 
 describe('storage', () => {

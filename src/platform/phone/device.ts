@@ -1,6 +1,7 @@
 import NativeCloud from 'home-guide-native/src/NativeCloudIOS';
 import NativeFolder from 'home-guide-native/src/NativeFolderAndroid';
 import NativeRoomScan from 'home-guide-native/src/NativeRoomScanIOS';
+import NativeSystem from 'home-guide-native/src/NativeSystem';
 import type { Cloud } from '../../core/capabilities/cloud';
 import type { Device } from '../../core/device';
 import { systemClock } from '../../core/systemClock';
@@ -31,7 +32,7 @@ export async function eraseLeftovers(): Promise<void> {
 }
 
 export function phoneDevice(): Device {
-  return {
+  const device: Device = {
     openDatabase,
     installId,
     files,
@@ -51,4 +52,11 @@ export function phoneDevice(): Device {
     locale: currentLocale(),
     clock: systemClock,
   };
+  // The answer comes while the home is opening, so start-up does not wait for it.
+  void NativeSystem.hasStore()
+    .catch(() => true)
+    .then((hasStore) => {
+      if (!hasStore) device.tipStore = null;
+    });
+  return device;
 }

@@ -15,6 +15,7 @@ function orReject(value) {
 const system = {
   installId: async () => crypto.randomUUID(),
   isOnline: async () => world.answer !== 'offline',
+  hasStore: async () => world.hasStore,
   askForCamera: async () => world.cameraAllowed,
   async copyPrivately(...copy) {
     if (world.failsWrites) throw coded('failed');

@@ -30,6 +30,7 @@ function resetWorld() {
     keychainMisses: 0,
     keystoreKey: 1,
     hasScreenLock: true,
+    hasStore: true,
     iCloud: { files: new Map(), fails: null },
     folder: { isGranted: true, rowsListed: 0, released: [] },
     store: { isConnected: false, visits: 0, unfinished: [], consumed: [], fails: null },
