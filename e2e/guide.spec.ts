@@ -108,6 +108,12 @@ test('a locked guide carries the name, address and contacts', async ({ page }) =
   await expect(button(page, 'Call 555 0142, Sam')).toBeVisible();
   await button(page, 'Save').click();
 
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await button(page, 'Who to call').click();
+  await expect(button(page, 'Call 555 0142, Sam')).toBeVisible();
+  await button(page, 'Close').click();
+  await page.getByRole('tab', { name: 'Guide' }).click();
+
   await button(page, /^Paper and print/).click();
   await toggle(page, /^Lock with a password/).click();
   await button(page, 'Back').click();

@@ -23,7 +23,7 @@ test('a list is checked, brought in with its code locked, and undone after a res
   await pickFiles(button(page, 'Open a file'), textFile('house.csv', household));
   await expect(text(page, '2 new items')).toBeVisible();
   await expect(text(page, 'Row 6: It has no name, so it is left out.')).toBeVisible();
-  await button(page, 'Size, Goes to: Note').click();
+  await button(page, /^Size, .+, Goes to: Note$/).click();
   await sheet(page).getByRole('radio', { name: 'Where is it' }).click();
   await expect(text(page, 'Small · Porch')).toBeVisible();
   expect(await page.content()).not.toContain('0042');

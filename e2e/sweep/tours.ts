@@ -68,7 +68,7 @@ export const tourGroups: Record<string, Tour[]> = {
     { at: '', flags: 'notice=cannotStore', steps: [look(null, 'cannot save your things')] },
   ]),
   'items and search': [
-    at('', look('Home', 'Quick finds')),
+    at('', look('Home', 'Quick finds'), tap('Who to call'), look('Home', 'Call 555-0117')),
     at('find/water', look('QuickFind', 'Left of the furnace')),
     at('find/codes', look('QuickFind', 'Alarm keypad')),
     at(
@@ -124,7 +124,8 @@ export const tourGroups: Record<string, Tour[]> = {
     at('add-room', tap('Photo room', 'radio'), tap('Save'), look('AddRoom', 'Type a name')),
     at('reorder-rooms', look('ReorderRooms', 'Move down')),
     at('room/none', look('RoomDetail', 'No room')),
-    at('room/kitchen', look('RoomDetail', 'From above')),
+    at('room/kitchen', look('RoomDetail', 'Top view')),
+    at('room/basement', tap('Move or remove a pin'), look('RoomDetail', 'Which pin?')),
     at(
       'room/longest-room',
       look('RoomDetail', 'Place a pin'),
@@ -198,7 +199,7 @@ export const tourGroups: Record<string, Tour[]> = {
       tap('Save'),
       look('EditReminder', 'not on the calendar'),
     ),
-    at('item/longest/calendar', look('AddToCalendar', 'Open this file with your calendar')),
+    at('item/longest/calendar', look('AddToCalendar', 'open it with your calendar')),
     at(
       'labels',
       tap('Add a whole room'),

@@ -23,7 +23,7 @@ export const backup = {
     uploading: 'Sending your backup to iCloud.',
     done: 'Everything is backed up.',
   },
-  words: 'Recovery sheet',
+  words: 'Recovery words',
   wordsDetail: 'The 12 words that open your backups',
   file: {
     title: 'Save a backup file',
@@ -39,7 +39,7 @@ export const backup = {
   restore: {
     title: 'Restore a backup',
     detail: 'Bring back a home, or undo a restore',
-    why: 'Choose a backup. Nothing changes until you say so.',
+    why: 'Choose a backup. On a new device, have your 12 recovery words ready. Nothing changes until you say so.',
     openFile: 'Open a backup file',
     findFolder: 'Choose the backup folder',
     otherFolder: 'Look in another folder',

@@ -43,7 +43,7 @@ export const lists = {
     title: 'Check your list',
     confirm: 'Bring it in',
     chooseAnother: 'Use a different list',
-    columns: 'Columns',
+    columns: 'Where each part goes',
     moreColumns_one: 'Show {{count, number}} more column',
     moreColumns_other: 'Show {{count, number}} more columns',
     unnamedColumn: 'Column {{number}}',

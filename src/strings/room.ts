@@ -2,7 +2,7 @@ import { scanProblems, scanThings } from './scan';
 
 export const room = {
   kind: { plain: 'Plain room', photo: 'Photo room', scan3d: '3D room' },
-  summary: '{{kind}} · {{items}}',
+  summary: '{{kind}}, {{items}}',
   addItem: 'Add item',
   items: 'Items',
   empty: 'Nothing is saved in this room yet.',

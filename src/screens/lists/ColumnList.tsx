@@ -70,7 +70,12 @@ export function ColumnList({ columns, onChange, children }: Props): ReactNode {
         const goes = t('lists.preview.columnGoes', { role: t(`lists.roles.${column.role}`) });
         const sample = column.sample === null ? mask : masked(column.sample, mask);
         return (
-          <Row key={column.key} title={nameOf(column)} detail={goes} onPress={() => choose(column)}>
+          <Row
+            key={column.key}
+            title={nameOf(column)}
+            detail={[sample, goes].filter(Boolean).join(', ')}
+            onPress={() => choose(column)}
+          >
             <Text face="bold">{nameOf(column)}</Text>
             {sample ? (
               <Text kind="small" tone="inkSoft">
