@@ -1,3 +1,4 @@
+import { pressMakeGuide } from './support/guide';
 import {
   addItem,
   button,
@@ -96,6 +97,14 @@ test('a forgotten PIN is reset with the words, and without them old codes wait',
   const words = await copyRecoveryWords(page);
   await expect(heading(page, 'Alarm')).toBeVisible();
 
+  // A reset that is given up half way leaves the old PIN standing.
+  await button(page, 'Show code').click();
+  await button(page, 'I forgot my PIN').click();
+  await field(page, 'Recovery words').fill(words.join(' '));
+  await button(page, 'Use these words').click();
+  await expect(heading(page, 'Choose a PIN')).toBeVisible();
+  await button(page, 'Cancel').click();
+
   await button(page, 'Show code').click();
   await button(page, 'I forgot my PIN').click();
   await field(page, 'Recovery words').fill(words.with(3, 'nonsense').join(' '));
@@ -118,4 +127,21 @@ test('a forgotten PIN is reset with the words, and without them old codes wait',
   await button(page, 'Show code').click();
   await enterPin(page);
   await expect(text(page, '4471')).toBeVisible();
+});
+
+test('a guide with codes needs the PIN again after the app is left', async ({ page }) => {
+  await addItem(page, { name: 'Alarm', code: '4471', codeInGuide: true });
+  await open(page, 'guide');
+  await page.getByRole('switch', { name: /^Include codes/ }).click();
+  await pressMakeGuide(page);
+  await enterPin(page);
+  await expect(button(page, 'Save file')).toBeVisible();
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(button(page, 'Save file')).toBeHidden();
+  await button(page, 'Show it again').click();
+  await enterPin(page);
+  await expect(button(page, 'Save file')).toBeVisible();
 });

@@ -10,6 +10,8 @@ export const codes = {
   copied: 'Code copied',
   copyFailed: 'The code could not be copied. Show it and write it down instead.',
   setAside: 'This code was set aside. Only your earlier recovery words can open it.',
+  lockedAgain: 'This holds codes, so it was hidden when you left the app.',
+  showAgain: 'Show it again',
   typeOldWords: 'Type the earlier words',
   lock: {
     prompt: 'Unlock your codes',

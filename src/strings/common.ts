@@ -89,6 +89,7 @@ export const problems = {
   photoTooLarge: 'That picture is too large. Choose one under 50 MB and 100 megapixels.',
   noSpaceForPhoto: 'Not enough space to save this photo.',
   codeTooLong: `A code can have ${limits.code} letters. Please shorten it.`,
+  codeUnreadable: 'The code you typed earlier cannot be opened any more. Please type it again.',
   noScreenLock: 'Turn on a passcode in this device’s settings first.',
   secretMissing: 'Your codes cannot be opened on this device until you type your recovery words.',
 } as const;

@@ -19,6 +19,7 @@ export const item = {
     addTitle: 'Add item',
     editTitle: 'Edit item',
     resumed: 'We kept what you typed last time.',
+    startAgainQuestion: 'Start again?',
     startAgain: 'Start again',
     name: 'Name',
     where: 'Where is it',

@@ -97,10 +97,14 @@ export function useSheet(): ShowSheet {
   const navigation = use(NavigationContext);
   const cancels = useRef(new Set<() => void>());
 
+  const isGone = useRef(false);
+
   useEffect(() => {
+    isGone.current = false;
     const cancelAll = (): void => cancels.current.forEach((cancel) => cancel());
     const stopListening = navigation?.addListener('blur', cancelAll);
     return () => {
+      isGone.current = true;
       stopListening?.();
       cancelAll();
     };
@@ -108,6 +112,7 @@ export function useSheet(): ShowSheet {
 
   return useCallback<ShowSheet>(
     async (request) => {
+      if (isGone.current) return null;
       let cancel = (): void => {};
       const answer = await show({
         ...request,

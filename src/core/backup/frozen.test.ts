@@ -29,7 +29,7 @@ describe.each(['version-1'])('%s', (version) => {
     const pass = must(await passScreenLock(store, ''));
     const hidden = await revealCodes(store, pass, Object.keys(home.codes));
     expect(hidden).toEqual({ ok: false, reason: 'secretMissing' });
-    must(await recoverSecret(store, await secret(), { resetPin: false }));
+    must(await recoverSecret(store, await secret()));
     expect(await contentsOf(store)).toMatchObject(home);
   });
 });

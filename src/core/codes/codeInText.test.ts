@@ -63,3 +63,10 @@ test('moving codes out always ends, and only ever shortens the text', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('a code that is left does not hide the next', () => {
+  expect(findCodeInText('Filter code 2020, alarm PIN 4471', new Set(['2020']))).toEqual({
+    code: '4471',
+    rest: 'Filter code 2020, alarm PIN',
+  });
+});

@@ -25,10 +25,12 @@ export type CodeInText = {
   rest: string;
 };
 
-export function findCodeInText(text: string): CodeInText | null {
+/** The first code, passing over any that the person has chosen to leave. */
+export function findCodeInText(text: string, left?: ReadonlySet<string>): CodeInText | null {
   for (const match of text.matchAll(pattern)) {
     const [lead, name = '', between = '', written = '', quoted, bare = ''] = match;
     const code = quoted ?? bare.replace(/[.,;)]+$/, '');
+    if (left?.has(code)) continue;
     const labelEnd = match.index + name.length;
     if (harmless.test(text.slice(Math.max(0, match.index - 12), labelEnd))) continue;
     const isSetOff = quoted !== undefined || /[:=]|is/.test(between);

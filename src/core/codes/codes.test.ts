@@ -2,7 +2,7 @@ import { must, openStore, testDevice } from '../../platform/test/testDevice';
 import { saveItem } from '../home/items';
 import { limits } from '../limits';
 import { refuse } from '../outcome';
-import { openCodes, revealCodes, sealCodes } from './codes';
+import { openCodes, resealCode, revealCodes, sealCodes } from './codes';
 import {
   choosePin,
   gateKind,
@@ -12,7 +12,14 @@ import {
   secondsUntilNextTry,
 } from './gate';
 import { homeSecret, knownSecret, secretIdSetting } from './keyring';
-import { recoverOldCodes, recoverSecret, setAsideSecretIds, startNewSecret } from './recovery';
+import {
+  recoverOldCodes,
+  recoverSecret,
+  resetPin,
+  setAsideSecretIds,
+  startNewSecret,
+} from './recovery';
+import { newSecret } from './secret';
 
 async function saveCode(store, id, code) {
   const sealed = must(await sealCodes(store, new Map([[id, code]])));
@@ -65,7 +72,7 @@ test('a database that arrives without its key is mended by the words', async () 
   const moved = await openStore(testDevice({}, (await world.database).toFile()));
   expect(await revealCodes(moved, pass, ['alarm'])).toEqual(refuse('secretMissing'));
 
-  must(await recoverSecret(moved, secret, { resetPin: false }));
+  must(await recoverSecret(moved, secret));
   expect(must(await revealCodes(moved, pass, ['alarm'])).get('alarm')).toBe('maple!Otter42');
 });
 
@@ -110,14 +117,32 @@ test('starting again sets old codes aside until the old words are typed', async 
   await saveCode(store, 'safe', 'old');
   const old = must(await homeSecret(store));
 
-  must(await startNewSecret(store));
-  expect(await gateKind(store)).toBe('choosePin');
+  must(await resetPin(store, '1357', null));
+  expect(await passPin(store, '2580')).toEqual(refuse('wrongPin'));
+  must(await passPin(store, '1357'));
   expect(await reveal('alarm', 'safe')).toEqual({});
   expect(await knownSecret(store, old.id)).toBeNull();
   expect(await setAsideSecretIds(store)).toEqual([old.id]);
 
   await saveCode(store, 'safe', 'new');
   must(await recoverOldCodes(store, old));
-  expect(await reveal('alarm', 'safe')).toEqual({ alarm: 'maple!Otter42', safe: 'new' });
+  expect(await reveal('alarm', 'safe')).toEqual({ alarm: 'maple!Otter42', safe: 'new; old' });
   expect(await setAsideSecretIds(store)).toEqual([]);
+});
+
+test('a new secret for a missing one leaves the PIN as the gate', async () => {
+  const { store } = await homeWithCode({ hasScreenLock: false });
+  must(await startNewSecret(store));
+  must(await passPin(store, '2580'));
+});
+
+test("a draft's code follows the home to a restored secret, but not past a new start", async () => {
+  const { store, pass } = await homeWithCode();
+  const [drafted] = await store.readCodes();
+  must(await recoverSecret(store, await newSecret()));
+  const resealed = must(await resealCode(store, drafted));
+  expect(must(await openCodes(store, pass, [resealed])).get('alarm')).toBe('maple!Otter42');
+
+  must(await startNewSecret(store));
+  expect(await resealCode(store, drafted)).toEqual(refuse('codeUnreadable'));
 });

@@ -5,7 +5,7 @@ import { limits } from '../limits';
 import { ok, refuse, type Outcome } from '../outcome';
 import { isLongerThan } from '../text';
 import type { GatePass } from './gate';
-import { homeSecret, type SecretProblem } from './keyring';
+import { homeSecret, knownSecret, type SecretProblem } from './keyring';
 import { deriveKey, seal, unseal, type Secret } from './secret';
 
 export type Cipher = {
@@ -72,4 +72,23 @@ export async function revealCodes(
   itemIds: readonly string[],
 ): Promise<Outcome<Map<string, string>, SecretProblem>> {
   return openCodes(store, pass, await store.readCodes(itemIds));
+}
+
+/** Two codes in one field, each once. */
+export function joinCodes(first: string, second: string): string {
+  return [...new Set(`${first}; ${second}`.split('; '))].filter(Boolean).join('; ');
+}
+
+/** A draft's code under the home's present secret, which a restore may have changed. */
+export async function resealCode(
+  store: HomeStore,
+  code: SealedCode,
+): Promise<Outcome<SealedCode, 'codeUnreadable' | SecretProblem>> {
+  const secret = await homeSecret(store);
+  if (!secret.ok) return secret;
+  if (code.secretId === secret.value.id) return ok(code);
+  const earlier = await knownSecret(store, code.secretId);
+  const text = earlier && (await (await codeCipher(earlier)).open(code));
+  if (!text) return refuse('codeUnreadable');
+  return ok(await (await codeCipher(secret.value)).seal(code.itemId, text));
 }

@@ -2,7 +2,7 @@
 import { base64 } from '@scure/base';
 import type { Bytes } from '../capabilities/files';
 import { readSetting, writeSetting, type Setting } from '../home/settings';
-import type { HomeStore } from '../home/store';
+import type { HomeStore, Rule } from '../home/store';
 import type { Timestamp } from '../home/types';
 import { ok, refuse, type Outcome, type WriteProblem } from '../outcome';
 
@@ -64,21 +64,30 @@ export function isValidPin(pin: string): boolean {
   return /^\d+$/.test(pin) && pin.length >= pinLength.least && pin.length <= pinLength.most;
 }
 
+export type PinProblem = 'pinInvalid' | 'gateClosed' | WriteProblem;
+
 /** Chooses the first PIN or, with a pass, replaces the gate by a new PIN. */
 export async function choosePin(
   store: HomeStore,
   pin: string,
   earlierPass?: GatePass,
-): Promise<Outcome<GatePass, 'pinInvalid' | 'gateClosed' | WriteProblem>> {
+): Promise<Outcome<GatePass, PinProblem>> {
+  const mayChoose = earlierPass !== undefined || (await gateKind(store)) === 'choosePin';
+  return setPin(store, pin, () => (mayChoose ? ok() : refuse('gateClosed')));
+}
+
+/** Makes a PIN the gate, in one commit with the rule that earns it. */
+export async function setPin(
+  store: HomeStore,
+  pin: string,
+  earn: Rule<void, PinProblem>,
+): Promise<Outcome<GatePass, PinProblem>> {
   if (!isValidPin(pin)) return refuse('pinInvalid');
-  if (!earlierPass && (await gateKind(store)) !== 'choosePin') return refuse('gateClosed');
   const salt = crypto.getRandomValues(new Uint8Array(16));
-  const saved = await store.set(gateSetting, {
-    kind: 'pin',
-    salt: base64.encode(salt),
-    hash: await hashPin(pin, salt),
-    wrongTries: 0,
-    lastTryAt: null,
+  const hashed = { salt: base64.encode(salt), hash: await hashPin(pin, salt) };
+  const saved = await store.change((edit) => {
+    writeSetting(edit, gateSetting, { kind: 'pin', ...hashed, wrongTries: 0, lastTryAt: null });
+    return earn(edit);
   });
   return saved.ok ? ok(pass) : saved;
 }

@@ -1,11 +1,11 @@
 // Mends a forgotten PIN or a missing secret.
 import { groupBy } from '../groupBy';
 import type { Edit } from '../home/edit';
-import { readSetting, writeSetting, type Setting } from '../home/settings';
+import { writeSetting, type Setting } from '../home/settings';
 import type { HomeStore } from '../home/store';
 import { ok, type Outcome, type WriteProblem } from '../outcome';
-import { codeCipher } from './codes';
-import { gateSetting } from './gate';
+import { codeCipher, joinCodes } from './codes';
+import { setPin, type GatePass, type PinProblem } from './gate';
 import {
   adoptSecret,
   homeSecret,
@@ -33,26 +33,42 @@ export async function setAsideSecretIds(store: HomeStore): Promise<string[]> {
   return [...ids].filter((id) => id !== store.setting(secretIdSetting));
 }
 
-/** Whoever resets the PIN has shown these words at most, so other secrets need theirs again. */
-function forgetPin(edit: Edit): void {
-  setSecretsAside(edit);
-  if (readSetting(edit.home, gateSetting)?.kind === 'pin') writeSetting(edit, gateSetting, null);
-}
-
-/** With the home's own words: puts the secret back and, if asked, lets a new PIN be chosen. */
+/** With the home's own words: puts a missing secret back. */
 export function recoverSecret(
   store: HomeStore,
   secret: Secret,
-  { resetPin }: { resetPin: boolean },
 ): Promise<Outcome<void, WriteProblem>> {
-  return store.change((edit) => {
-    if (resetPin) forgetPin(edit);
-    writeSetting(edit, confirmedSecretSetting, secret.id);
-    return adoptSecret(store, edit, secret);
+  return store.change((edit) => adoptFromWords(store, edit, secret));
+}
+
+function adoptFromWords(
+  store: HomeStore,
+  edit: Edit,
+  secret: Secret,
+): Promise<Outcome<void, WriteProblem>> {
+  writeSetting(edit, confirmedSecretSetting, secret.id);
+  return adoptSecret(store, edit, secret);
+}
+
+/**
+ * Replaces a forgotten PIN, with the secret that the words spell or, with null, by starting a new
+ * one. The old PIN stands until then. Whoever does this has shown these words at most, so every
+ * other secret needs its own words again.
+ */
+export function resetPin(
+  store: HomeStore,
+  pin: string,
+  secret: Secret | null,
+): Promise<Outcome<GatePass, PinProblem>> {
+  return setPin(store, pin, async (edit) => {
+    setSecretsAside(edit);
+    return secret
+      ? adoptFromWords(store, edit, secret)
+      : adoptSecret(store, edit, await newSecret());
   });
 }
 
-/** With earlier words: seals their codes again under the home's secret. A newer code wins. */
+/** With earlier words: seals their codes again under the home's secret. One joins a newer code. */
 export async function recoverOldCodes(
   store: HomeStore,
   oldSecret: Secret,
@@ -66,8 +82,10 @@ export async function recoverOldCodes(
       const code = old && (await oldCipher.open(old));
       if (!code) continue;
       edit.clearCodes(itemId);
-      edit.putCode(await cipher.seal(itemId, code));
-      for (const other of codes) if (other !== old) edit.putCode(other);
+      const present = codes.find((each) => each.secretId === secret.value.id);
+      const newer = (present && (await cipher.open(present))) ?? '';
+      for (const other of codes) if (other !== old && other !== present) edit.putCode(other);
+      edit.putCode(await cipher.seal(itemId, joinCodes(newer, code)));
     }
     return ok();
   });
@@ -76,7 +94,7 @@ export async function recoverOldCodes(
 /** "I don't have the words": starts a new secret, and sets the old codes aside for the old words. */
 export function startNewSecret(store: HomeStore): Promise<Outcome<void, WriteProblem>> {
   return store.change(async (edit) => {
-    forgetPin(edit);
+    setSecretsAside(edit);
     return adoptSecret(store, edit, await newSecret());
   });
 }

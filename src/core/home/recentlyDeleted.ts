@@ -4,7 +4,7 @@ import { ok, refuse, type Outcome } from '../outcome';
 import type { Edit } from './edit';
 import { canHold, hasRoomForFavourite } from './items';
 import { containersOf, pinHasPlace } from './places';
-import type { Deleted, Item, Timestamp } from './types';
+import type { Deleted, Item, Room, Timestamp } from './types';
 
 const daysKept = 30;
 const dayInMilliseconds = 24 * 60 * 60 * 1000;
@@ -52,14 +52,25 @@ export function deleteRoom(
   const items = [...edit.home.items.values()].filter((item) => item.roomId === id);
   const pins = [...edit.home.pins.values()].filter((pin) => pin.roomId === id);
 
+  for (const entry of [...edit.home.deleted.values()]) {
+    if (entry.room || room.inGuide || entry.items[0]?.roomId !== id) continue;
+    edit.put('deleted', { ...entry, items: entry.items.map((item) => outside(room, item)) });
+  }
   if (itemsFate === 'delete') {
     moveToDeleted(edit, { id, room, items, pins, contentIds: [] });
   } else {
-    for (const item of items) edit.put('items', { ...item, roomId: null, updatedAt: edit.now });
+    for (const item of items) {
+      edit.put('items', { ...outside(room, item), roomId: null, updatedAt: edit.now });
+    }
     for (const pin of pins) edit.remove('pins', pin.id);
     moveToDeleted(edit, { id, room, items: [], pins: [], contentIds: [] });
   }
   return ok();
+}
+
+/** What a room kept out of the guide stays out when the room is gone. */
+function outside(room: Room, item: Item): Item {
+  return { ...item, inGuide: item.inGuide && room.inGuide };
 }
 
 function moveToDeleted(edit: Edit, entry: Omit<Deleted, 'deletedAt'>): void {

@@ -1,6 +1,7 @@
 import { must, openStore, testDevice, testPhoto } from '../../platform/test/testDevice';
 import { limits } from '../limits';
 import { NoSpaceError, ok, refuse } from '../outcome';
+import { resumedFields } from './drafts';
 import { itemTextLimits, saveItem, saveItems } from './items';
 import { storePhoto } from './photos';
 import { savePin } from './pins';
@@ -145,4 +146,24 @@ test('a disk that fills part-way through a photo leaves none of it', async () =>
   };
   expect(await storePhoto(store, testPhoto())).toEqual(refuse('noSpaceForPhoto'));
   expect(await device.files.list('photos')).toEqual([]);
+});
+
+test('what an excluded room held stays out of the guide when the room is deleted', async () => {
+  const { run, item } = await study();
+  must(await run(saveRoom, { id: 'study', inGuide: false }));
+  must(await run(deleteItems, ['passports']));
+  must(await run(deleteRoom, 'study', 'move'));
+  must(await run(putBack, 'passports'));
+  expect([item('safe').inGuide, item('passports').inGuide]).toEqual([false, false]);
+});
+
+test('a resumed draft keeps the photos that its item gained meanwhile', () => {
+  const [old, lost, drafted, gained] = ['old', 'lost', 'drafted', 'gained'].map((id) => ({ id }));
+  const home = { items: new Map([['a', { photos: [gained, old] }]]) };
+  const draft = {
+    itemId: 'a',
+    fields: { photos: [old, lost, drafted] },
+    photoIdsThen: ['old', 'lost'],
+  };
+  expect(resumedFields(home, draft).photos).toEqual([gained, old, drafted]);
 });

@@ -1,13 +1,14 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  choosePin,
   isValidPin,
   passPin,
   pinLength,
   secondsUntilNextTry,
   type GatePass,
+  type PinProblem,
 } from '../../core/codes/gate';
+import type { Outcome } from '../../core/outcome';
 import { useStore } from '../../state/home';
 import { Button } from '../../ui/Button';
 import { Field, type FieldHandle } from '../../ui/Field';
@@ -15,11 +16,13 @@ import { Text } from '../../ui/Text';
 
 const pinField = { secret: 'hidden', inputMode: 'numeric' } as const;
 
-type ChooseProps = { earlierPass?: GatePass; onChosen(pass: GatePass): void };
+type ChooseProps = {
+  save(pin: string): Promise<Outcome<GatePass, PinProblem>>;
+  onChosen(pass: GatePass): void;
+};
 
-export function ChoosePinForm({ earlierPass, onChosen }: ChooseProps): ReactNode {
+export function ChoosePinForm({ save, onChosen }: ChooseProps): ReactNode {
   const { t } = useTranslation();
-  const store = useStore();
   const second = useRef<FieldHandle>(null);
   const [pin, setPin] = useState('');
   const [again, setAgain] = useState('');
@@ -28,7 +31,7 @@ export function ChoosePinForm({ earlierPass, onChosen }: ChooseProps): ReactNode
   async function submit(): Promise<void> {
     if (!isValidPin(pin)) return setProblems({ pin: t('codes.pin.pinInvalid', pinLength) });
     if (pin !== again) return setProblems({ again: t('codes.pin.mismatch') });
-    const chosen = await choosePin(store, pin, earlierPass);
+    const chosen = await save(pin);
     if (chosen.ok) return onChosen(chosen.value);
     const { reason } = chosen;
     const isAboutPin = reason === 'pinInvalid' || reason === 'gateClosed';

@@ -1,6 +1,14 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { gateKind, passScreenLock, relyOnScreenLock, type GatePass } from '../../core/codes/gate';
-import { areWordsConfirmed } from '../../core/codes/recovery';
+import {
+  choosePin,
+  gateKind,
+  passScreenLock,
+  relyOnScreenLock,
+  type GatePass,
+} from '../../core/codes/gate';
+import { homeSecret } from '../../core/codes/keyring';
+import { areWordsConfirmed, resetPin } from '../../core/codes/recovery';
 import { useStore } from '../../state/home';
 import { useAsk, useSheet } from '../../ui/sheets';
 import { ChoosePinForm, EnterPinForm } from './PinForms';
@@ -30,20 +38,24 @@ export function useGate(): Gate {
   const store = useStore();
   const show = useSheet();
   const ask = useAsk();
-  const { recover, ensureSecret } = useRecovery();
+  const { askForWords, ensureSecret } = useRecovery();
   const showWords = useRecoveryWords();
 
   const tell = (title: string, message: string): Promise<null> =>
     ask({ title, message, answers: [], cancelLabel: t('common.close') });
 
-  const askForNewPin = (earlierPass?: GatePass): Promise<GatePass | null> =>
+  const askForNewPin = (
+    save: ComponentProps<typeof ChoosePinForm>['save'],
+  ): Promise<GatePass | null> =>
     show<GatePass>({
       title: t('codes.pin.chooseTitle'),
-      content: (close) => <ChoosePinForm earlierPass={earlierPass} onChosen={close} />,
+      content: (close) => <ChoosePinForm save={save} onChosen={close} />,
     });
 
-  async function chooseFirstPin({ offersWords = true }: Options): Promise<GatePass | null> {
-    const pass = await askForNewPin();
+  async function offerWords(
+    pass: GatePass | null,
+    { offersWords = true }: Options,
+  ): Promise<GatePass | null> {
     if (!pass || !offersWords || areWordsConfirmed(store)) return pass;
     const wanted = await ask({
       title: t('codes.words.offerTitle'),
@@ -62,7 +74,10 @@ export function useGate(): Gate {
       content: (close) => <EnterPinForm onPassed={close} onForgot={() => close('forgot')} />,
     });
     if (answer !== 'forgot') return answer;
-    return (await recover('forgotPin')) ? passGate(options) : null;
+    const words = await askForWords();
+    if (!words) return null;
+    const secret = words === 'startAgain' ? null : words;
+    return offerWords(await askForNewPin((pin) => resetPin(store, pin, secret)), options);
   }
 
   async function askForScreenLock(): Promise<GatePass | null> {
@@ -81,30 +96,29 @@ export function useGate(): Gate {
       case 'pin':
         return askForPin(options);
       case 'choosePin':
-        return chooseFirstPin(options);
+        return offerWords(await askForNewPin((pin) => choosePin(store, pin)), options);
       case 'lockRemoved':
         return tell(t('codes.lock.removedTitle'), t('codes.lock.removed'));
     }
   }
 
+  const pass: Gate['pass'] = async (options = {}) => {
+    const passed = await passGate(options);
+    return passed && (options.needsSecret === false || (await ensureSecret(passed)))
+      ? passed
+      : null;
+  };
+
   return {
-    async pass(options = {}) {
-      const pass = await passGate(options);
-      return pass && (options.needsSecret === false || (await ensureSecret())) ? pass : null;
-    },
+    pass,
     async prepare() {
       const kind = await gateKind(store);
-      if (kind === 'choosePin' && !(await chooseFirstPin({}))) return false;
-      if (kind === 'screenLock') {
-        const noted = await relyOnScreenLock(store);
-        if (!noted.ok) {
-          await tell(t('common.crash.title'), t(`problems.${noted.reason}`));
-          return false;
-        }
-      }
-      return ensureSecret();
+      const isGuarded =
+        kind === 'screenLock' ? (await relyOnScreenLock(store)).ok : kind !== 'choosePin';
+      return (isGuarded && (await homeSecret(store)).ok) || (await pass()) !== null;
     },
-    confirmWords: async (pass) => areWordsConfirmed(store) || showWords(pass),
-    changePin: async (pass) => (await askForNewPin(pass)) !== null,
+    confirmWords: async (passed) => areWordsConfirmed(store) || showWords(passed),
+    changePin: async (passed) =>
+      (await askForNewPin((pin) => choosePin(store, pin, passed))) !== null,
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { homeSecret, secretIdSetting } from '../../core/codes/keyring';
+import type { GatePass } from '../../core/codes/gate';
+import { homeSecret, secretIdSetting, type SecretProblem } from '../../core/codes/keyring';
 import {
   recoverOldCodes,
   recoverSecret,
@@ -7,6 +8,7 @@ import {
   startNewSecret,
 } from '../../core/codes/recovery';
 import type { Secret } from '../../core/codes/secret';
+import type { Outcome } from '../../core/outcome';
 import { useStore } from '../../state/home';
 import { Button } from '../../ui/Button';
 import { useAsk, useSheet } from '../../ui/sheets';
@@ -15,10 +17,10 @@ import { useToast } from '../../ui/toasts';
 import { WordsForm } from './WordsForm';
 
 export type Recovery = {
-  /** Mends a forgotten PIN or a missing secret, with the words or by starting again. */
-  recover(trouble: 'forgotPin' | 'secretMissing'): Promise<boolean>;
+  /** The secret that the typed words spell, or `startAgain` once that is agreed to. */
+  askForWords(why?: string): Promise<Secret | 'startAgain' | null>;
   /** True once the home's secret is there to use, asking for the words if it is missing. */
-  ensureSecret(): Promise<boolean>;
+  ensureSecret(pass: GatePass): Promise<boolean>;
   /** Asks for earlier words, to open the codes that were set aside under them. */
   openOldCodes(): Promise<boolean>;
 };
@@ -30,47 +32,37 @@ export function useRecovery(): Recovery {
   const ask = useAsk();
   const toast = useToast();
 
-  async function startAgain(): Promise<boolean> {
-    const sure = await ask({
-      title: t('codes.words.startAgainTitle'),
-      message: t('codes.words.startAgain'),
-      answers: [{ value: true, label: t('codes.words.startAgainYes'), kind: 'danger' }],
-    });
-    if (!sure) return false;
-    const started = await startNewSecret(store);
-    if (!started.ok) toast(t(`problems.${started.reason}`));
-    return started.ok;
-  }
-
-  const recover: Recovery['recover'] = async (trouble) => {
+  const askForWords: Recovery['askForWords'] = async (why) => {
     const secretId = store.setting(secretIdSetting);
-    const answer = await show<'recovered' | 'noWords'>({
+    const answer = await show<Secret | 'noWords'>({
       title: t('codes.words.typeTitle'),
       content: (close) => (
         <>
-          {trouble === 'secretMissing' ? <Text>{t('problems.secretMissing')}</Text> : null}
-          <WordsForm
-            secretIds={secretId ? [secretId] : []}
-            onSecret={async (secret: Secret) => {
-              const mended = await recoverSecret(store, secret, {
-                resetPin: trouble === 'forgotPin',
-              });
-              return mended.ok ? close('recovered') : t(`problems.${mended.reason}`);
-            }}
-          />
+          {why ? <Text>{why}</Text> : null}
+          <WordsForm secretIds={secretId ? [secretId] : []} onSecret={close} />
           <Button kind="quiet" label={t('codes.words.none')} onPress={() => close('noWords')} />
         </>
       ),
     });
-    return answer === 'noWords' ? startAgain() : answer === 'recovered';
+    if (answer !== 'noWords') return answer;
+    return ask({
+      title: t('codes.words.startAgainTitle'),
+      message: t('codes.words.startAgain'),
+      answers: [{ value: 'startAgain', label: t('codes.words.startAgainYes'), kind: 'danger' }],
+    });
   };
 
-  async function ensureSecret(): Promise<boolean> {
-    const secret = await homeSecret(store);
-    if (secret.ok) return true;
-    if (secret.reason === 'secretMissing') return recover('secretMissing');
-    toast(t(`problems.${secret.reason}`));
-    return false;
+  async function ensureSecret(_pass: GatePass): Promise<boolean> {
+    let outcome: Outcome<unknown, SecretProblem> = await homeSecret(store);
+    if (!outcome.ok && outcome.reason === 'secretMissing') {
+      const answer = await askForWords(t('problems.secretMissing'));
+      if (!answer) return false;
+      outcome = await (answer === 'startAgain'
+        ? startNewSecret(store)
+        : recoverSecret(store, answer));
+    }
+    if (!outcome.ok) toast(t(`problems.${outcome.reason}`));
+    return outcome.ok;
   }
 
   async function openOldCodes(): Promise<boolean> {
@@ -91,5 +83,5 @@ export function useRecovery(): Recovery {
     return opened === true;
   }
 
-  return { recover, ensureSecret, openOldCodes };
+  return { askForWords, ensureSecret, openOldCodes };
 }

@@ -15,8 +15,8 @@ export function useRecoveryWords(): (pass: GatePass) => Promise<boolean> {
   const toast = useToast();
   const { ensureSecret } = useRecovery();
 
-  return async (_pass) => {
-    const secret = (await ensureSecret()) && (await homeSecret(store));
+  return async (pass) => {
+    const secret = (await ensureSecret(pass)) && (await homeSecret(store));
     if (!secret || !secret.ok) return false;
     const { RecoveryWords } = await import('./RecoveryWords');
     const checked = await show<true>({

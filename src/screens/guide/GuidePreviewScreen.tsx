@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/Notice';
 import { Progress } from '../../ui/Progress';
 import { Screen } from '../../ui/Screen';
+import { LockedOnLeaving } from '../codes/LockedOnLeaving';
 import { useNavigator } from '../routes';
 import { HandOverButtons } from './HandOverButtons';
 import { listNames } from './listNames';
@@ -58,8 +59,10 @@ function Made({ file, guide, password }: Extract<Making, { state: 'made' }>): Re
         ) : null,
       )}
       <Notice kind="info" message={cautions.filter(Boolean).join(' ')} />
-      <HandOverButtons file={file} isLocked={password !== undefined} />
-      <PdfPreview file={file} pageCount={guide.pageCount} password={password} />
+      <LockedOnLeaving isSecret={guide.codeCount > 0}>
+        <HandOverButtons file={file} isLocked={password !== undefined} />
+        <PdfPreview file={file} pageCount={guide.pageCount} password={password} />
+      </LockedOnLeaving>
     </>
   );
 }

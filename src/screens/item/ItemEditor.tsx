@@ -18,7 +18,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
 import { lazyScreen } from '../app/lazyScreen';
-import { useLeaveQuestion } from '../app/useLeaveQuestion';
+import { useDiscardQuestion, useLeaveQuestion } from '../app/useLeaveQuestion';
 import { CategoryPicker, categoryFor } from './CategoryPicker';
 import { CodeField } from './CodeField';
 import { EditorPhotos } from './EditorPhotos';
@@ -53,6 +53,7 @@ export function ItemEditor(props: Props): ReactNode {
   const draft = useItemDraft(itemId, !item, start);
   const saveItem = useSaveItem();
   const allowLeaving = useLeaveQuestion(draft.hasChanges, draft.discard);
+  const confirmDiscard = useDiscardQuestion();
   const [problem, setProblem] = useState<Exclude<SaveProblem, 'cancelled'> | null>(null);
   const nameField = useRef<FieldHandle>(null);
   const whereField = useRef<FieldHandle>(null);
@@ -130,7 +131,11 @@ export function ItemEditor(props: Props): ReactNode {
         <Button
           kind="quiet"
           label={t('item.editor.startAgain')}
-          onPress={() => draft.discard().then(onStartAgain)}
+          onPress={async () => {
+            if (!(await confirmDiscard(t('item.editor.startAgainQuestion')))) return;
+            await draft.discard();
+            onStartAgain();
+          }}
         />
       </Notice>
       <EditorPhotos

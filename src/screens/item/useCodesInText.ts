@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { findCodeInText } from '../../core/codes/codeInText';
-import { openCodes, sealCodes } from '../../core/codes/codes';
+import { findCodeInText, type CodeInText } from '../../core/codes/codeInText';
+import { joinCodes, openCodes, resealCode, sealCodes } from '../../core/codes/codes';
 import type { ItemInput } from '../../core/home/items';
 import { ok, refuse, type Outcome } from '../../core/outcome';
 import { useStore } from '../../state/home';
@@ -62,7 +62,7 @@ export function useCodesInText(): Settle {
     if (typed === '') return ok(null);
     if (!typed && !code) return ok(code);
     if (!(await gate.prepare())) return refuse('cancelled');
-    if (!typed) return ok(code);
+    if (!typed) return code ? resealCode(store, code) : ok(code);
     const sealed = await sealCodes(store, new Map([[itemId, typed]]));
     return sealed.ok ? ok(sealed.value.get(itemId)) : sealed;
   }
@@ -70,24 +70,26 @@ export function useCodesInText(): Settle {
   return async (itemId, typedTexts, typedChange = {}) => {
     let texts = typedTexts;
     let change = typedChange;
-    const newCodes = change.typedCode ? [change.typedCode.trim()] : [];
-    const answers = new Map<string, 'move' | 'leave'>();
+    const moved = new Set<string>();
+    const left = new Set<string>();
     for (const field of Object.keys(texts)) {
-      let found = findCodeInText(texts[field] ?? '');
-      for (; found; found = findCodeInText(found.rest)) {
-        const answer = answers.get(found.code) ?? (await askToMove(found.code));
+      const nextCode = (): CodeInText | null => findCodeInText(texts[field] ?? '', left);
+      for (let found = nextCode(); found; found = nextCode()) {
+        const answer = moved.has(found.code) ? 'move' : await askToMove(found.code);
         if (answer === null) return refuse('cancelled');
-        answers.set(found.code, answer);
-        if (answer === 'leave') break;
+        if (answer === 'leave') {
+          left.add(found.code);
+          continue;
+        }
         const present = await presentCode(itemId, change);
         if (present === null) return refuse('cancelled');
-        const codes = new Set([...present.split('; '), found.code]);
-        change = { typedCode: [...codes].filter(Boolean).join('; ') };
+        change = { typedCode: joinCodes(present, found.code) };
         texts = { ...texts, [field]: found.rest };
-        newCodes.push(found.code);
+        moved.add(found.code);
       }
     }
     const code = await codeToStore(itemId, change);
+    const newCodes = [...(typedChange.typedCode ? [typedChange.typedCode.trim()] : []), ...moved];
     return code.ok ? ok({ texts, code: code.value, newCodes }) : code;
   };
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { codeCipher } from '../../core/codes/codes';
 import { homeSecret } from '../../core/codes/keyring';
-import { draftsSetting, keepDraft, type Draft } from '../../core/home/drafts';
+import { draftsSetting, keepDraft, resumedFields, type Draft } from '../../core/home/drafts';
 import type { ItemFields } from '../../core/home/items';
 import type { HomeStore } from '../../core/home/store';
 import { ok } from '../../core/outcome';
@@ -52,7 +52,7 @@ export function useItemDraft(
   const store = useStore();
   const [resumed] = useState(() => store.setting(draftsSetting).find((d) => d.itemId === itemId));
   const [changes, setChanges] = useState<Changes>({
-    fields: resumed?.fields ?? {},
+    fields: resumed ? resumedFields(store.home, resumed) : {},
     code: resumed?.code,
   });
   const latest = useRef(changes);
@@ -65,8 +65,11 @@ export function useItemDraft(
     if (isFinished.current || current === stored.current) return;
     const code = await sealedDraftCode(store, itemId, current);
     const fields = { ...startFields.current, ...current.fields };
+    const photoIdsThen = store.home.items.get(itemId)?.photos.map(({ id }) => id);
     const kept = await store.change((edit) =>
-      isFinished.current ? ok() : keepDraft(edit, itemId, { itemId, isNew, fields, code }),
+      isFinished.current
+        ? ok()
+        : keepDraft(edit, itemId, { itemId, isNew, fields, code, photoIdsThen }),
     );
     if (kept.ok) stored.current = current;
   }, [store, itemId, isNew]);
