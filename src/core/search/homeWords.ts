@@ -3,7 +3,7 @@ import { Spelling, SpellingList } from './spelling';
 import { hasDigit, singular, splitWords } from './words';
 
 /** The fields other than names. A posting is an item's slot times `fieldCount`, plus its field. */
-export const [placeField, noteField, earlierField, fieldCount] = [0, 1, 2, 4];
+export const [placeField, earlierField, fieldCount] = [0, 2, 4];
 
 export const slotOf = (posting: number): number => posting >> 2;
 
@@ -18,6 +18,8 @@ export class Word extends Spelling {
   }
 }
 
+const noWords: readonly Word[] = [];
+
 function append<Key>(lists: Map<Key, Word[]>, key: Key, word: Word): void {
   const list = lists.get(key);
   if (list) list.push(word);
@@ -30,19 +32,29 @@ export class HomeWords {
   private readonly byStem = new Map<string, Word[]>();
   private readonly byInitial = new Map<number, Word[]>();
   /** Homes repeat their words, so what stands between two spaces is taken apart only once. */
-  private readonly byChunk = new Map<string, readonly Word[]>();
+  private readonly byChunk = new Map<string, Word | readonly Word[]>();
+  /** Many items share a room or a shelf. */
+  private readonly byPlace = new Map<string, readonly Word[]>();
 
-  readonly wordsIn = (text: string): Word[] => {
-    const words: Word[] = [];
-    if (text === '') return words;
-    const chunks = text.split(' ');
-    for (let index = 0; index < chunks.length; index++) {
-      const chunk = chunks[index] as string;
+  readonly wordsIn = (text: string): readonly Word[] => {
+    if (text === '') return noWords;
+    // Nearly every chunk is one word, which takes its place in the same list.
+    const parts: (string | Word | readonly Word[])[] = text.split(' ');
+    let isFlat = true;
+    for (let index = 0; index < parts.length; index++) {
+      const chunk = parts[index] as string;
       const found = this.byChunk.get(chunk) ?? this.learn(chunk);
-      for (let part = 0; part < found.length; part++) words.push(found[part] as Word);
+      parts[index] = found;
+      if (!(found instanceof Word)) isFlat = false;
     }
-    return words;
+    return isFlat ? (parts as Word[]) : noWords.concat(...(parts as (Word | Word[])[]));
   };
+
+  wordsInPlace(place: string): readonly Word[] {
+    let words = this.byPlace.get(place);
+    if (!words) this.byPlace.set(place, (words = this.wordsIn(place)));
+    return words;
+  }
 
   withStem(stem: string): Word[] {
     return this.byStem.get(stem)?.filter((word) => word.isInHome) ?? [];
@@ -53,13 +65,17 @@ export class HomeWords {
     return words.filter((word) => word.text.startsWith(start) && word.isInHome);
   }
 
-  private learn(chunk: string): readonly Word[] {
-    const words = splitWords(chunk).map((text) => this.byText.get(text) ?? this.add(text));
-    this.byChunk.set(chunk, words);
-    return words;
+  private learn(chunk: string): Word | readonly Word[] {
+    const texts = splitWords(chunk);
+    const found =
+      texts.length === 1 ? this.wordFor(texts[0] as string) : texts.map(this.wordFor, this);
+    this.byChunk.set(chunk, found);
+    return found;
   }
 
-  private add(text: string): Word {
+  private wordFor(text: string): Word {
+    const known = this.byText.get(text);
+    if (known) return known;
     const word = new Word(text);
     this.byText.set(text, word);
     append(this.byStem, word.stem, word);

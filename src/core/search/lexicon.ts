@@ -10,8 +10,10 @@ export type Concept = {
   names: readonly string[];
   label: string;
   category: Category;
-  /** Itself and everything that it is a kind of, each with the number of steps up. */
-  ancestors: ReadonlyMap<Concept, number>;
+  /** Itself, then everything that it is a kind of. */
+  ancestors: readonly Concept[];
+  /** The number of steps up to each of them. */
+  steps: readonly number[];
   secondBestIds: readonly number[];
   /** Only places list their kinds, since only they are looked for in free text. */
   placeKindIds: readonly number[];
@@ -31,42 +33,65 @@ const keys = compiled.keys.split(' ');
 const positions = new Map<string, number>();
 keys.forEach((key, position) => positions.set(key, position));
 
-const concepts = new Map<number, Concept>();
-const decodedSenses = new Map<number, readonly Sense[]>();
+const concepts = new Array<Concept | undefined>(groupLines.length);
+const decodedSenses = new Array<readonly Sense[] | undefined>(keys.length * 2);
 const noSenses: readonly Sense[] = [];
+const noIds: readonly number[] = [];
+const parseId = (id: string): number => parseInt(id, 36);
 
-export function idsIn(list = ''): number[] {
-  return list ? list.split(',').map((id) => parseInt(id, 36)) : [];
+export function idsIn(list = ''): readonly number[] {
+  if (list === '') return noIds;
+  return list.includes(',') ? list.split(',').map(parseId) : [parseInt(list, 36)];
 }
 
 export function conceptAt(id: number): Concept {
-  const known = concepts.get(id);
-  if (known) return known;
-  const [nameList = '', parents, category, secondBest, kinds] = (groupLines[id] ?? '').split('|');
-  const names = nameList.split(',');
-  const ancestors = new Map<Concept, number>();
+  return (concepts[id] ??= decodeConcept(id));
+}
+
+function decodeConcept(id: number): Concept {
+  const parts = (groupLines[id] as string).split('|');
+  const names = (parts[0] as string).split(',');
+  const ancestors: Concept[] = [];
+  const steps = [0];
   const concept: Concept = {
     names,
-    label: names[0] ?? '',
-    category: (category && categories[Number(category)]) || 'other',
+    label: names[0] as string,
+    category: (parts[2] && categories[Number(parts[2])]) || 'other',
     ancestors,
-    secondBestIds: idsIn(secondBest),
-    placeKindIds: idsIn(kinds),
+    steps,
+    secondBestIds: parts[3] ? idsIn(parts[3]) : noIds,
+    placeKindIds: parts[4] ? idsIn(parts[4]) : noIds,
     fromWordNet: id >= compiled.firstFromWordNet,
   };
-  ancestors.set(concept, 0);
-  idsIn(parents).forEach((parent, order) => {
-    const step = order === 0 ? 1 : sideStep;
-    conceptAt(parent).ancestors.forEach((steps, ancestor) => {
-      ancestors.set(ancestor, Math.min(steps + step, ancestors.get(ancestor) ?? Infinity));
-    });
-  });
-  concepts.set(id, concept);
+  ancestors.push(concept);
+  const parentIds = idsIn(parts[1]);
+  for (let order = 0; order < parentIds.length; order++) {
+    const parent = conceptAt(parentIds[order] as number);
+    for (let at = 0; at < parent.ancestors.length; at++) {
+      const ancestor = parent.ancestors[at] as Concept;
+      const distance = (parent.steps[at] as number) + (order === 0 ? 1 : sideStep);
+      const known = order === 0 ? -1 : ancestors.indexOf(ancestor);
+      if (known < 0) steps[ancestors.push(ancestor) - 1] = distance;
+      else if (distance < (steps[known] as number)) steps[known] = distance;
+    }
+  }
   return concept;
+}
+
+function senseOf(code: number, weight: number, share: number): Sense {
+  const concept = conceptAt(Math.floor(code / senseBits.count));
+  const isDoubtful = code & senseBits.doubtful || concept.fromWordNet;
+  return { concept, weight: (isDoubtful && weight > 0.86 ? 0.86 : weight) * share };
 }
 
 function decodeSenses(position: number, isPlural: boolean): Sense[] {
   const all = idsIn(senseLines[position]);
+  if (all.length > 1) return rankSenses(all, isPlural);
+  const code = all[0] as number;
+  return [senseOf(code, 1, code & senseBits.plural && !isPlural ? 0.8 : 1)];
+}
+
+function rankSenses(all: readonly number[], isPlural: boolean): Sense[] {
   // "Glasses" are first of all spectacles, and a "glass" never is.
   const fits = (code: number): boolean => Boolean(code & senseBits.plural) === isPlural;
   const fitting = all.filter(fits);
@@ -74,21 +99,14 @@ function decodeSenses(position: number, isPlural: boolean): Sense[] {
   const codes = isPlural || fitting.length === 0 ? all : fitting;
   return codes
     .map((code) => {
-      const concept = conceptAt(Math.floor(code / senseBits.count));
-      let weight = 1;
-      if (!(code & senseBits.key) && codes.length > 1) weight = hasKey ? 0.8 : 0.92;
-      if (code & senseBits.doubtful || concept.fromWordNet) weight = Math.min(weight, 0.86);
-      if (!fits(code) && (hasKey || !isPlural)) weight *= 0.8;
-      return { concept, weight };
+      const weight = code & senseBits.key || codes.length === 1 ? 1 : hasKey ? 0.8 : 0.92;
+      return senseOf(code, weight, !fits(code) && (hasKey || !isPlural) ? 0.8 : 1);
     })
     .sort((a, b) => b.weight - a.weight);
 }
 
 function sensesAt(position: number, isPlural: boolean): readonly Sense[] {
-  const slot = position * 2 + Number(isPlural);
-  let senses = decodedSenses.get(slot);
-  if (!senses) decodedSenses.set(slot, (senses = decodeSenses(position, isPlural)));
-  return senses;
+  return (decodedSenses[position * 2 + (isPlural ? 1 : 0)] ??= decodeSenses(position, isPlural));
 }
 
 /** The meanings of a phrase key, likeliest first. */
@@ -107,11 +125,11 @@ const anyPerson = conceptNamed('person') as Concept;
 const anyPlace = conceptNamed('part of the home') as Concept;
 
 export function isPerson(concept: Concept): boolean {
-  return concept.ancestors.has(anyPerson);
+  return concept.ancestors.includes(anyPerson);
 }
 
 export function isPlace(concept: Concept): boolean {
-  return concept.ancestors.has(anyPlace);
+  return concept.ancestors.includes(anyPlace);
 }
 
 function firstAtOrAfter(sorted: readonly string[], text: string): number {

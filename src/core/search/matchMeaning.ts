@@ -42,7 +42,7 @@ export function forKinds(
 ): void {
   for (const kind of index.kinds.get(concept) ?? []) {
     const { slots = [], links = [] } = index.holders.get(kind) ?? {};
-    const steps = kind.ancestors.get(concept) ?? 0;
+    const steps = kind.steps[kind.ancestors.indexOf(concept)] as number;
     for (let at = 0; at < slots.length; at++) visit(slots[at] as number, links[at] as Link, steps);
   }
 }
@@ -97,7 +97,8 @@ export function matchNearMisses(
         if (link.role === 'is') scores.raise(slot, full * link.weight, reason);
       });
     }
-    concept.ancestors.forEach((steps, wider) => {
+    concept.ancestors.forEach((wider, order) => {
+      const steps = concept.steps[order] as number;
       if (steps === 0 || steps > (concept.category === 'health' ? 2 : 1)) return;
       const { slots = [], links = [] } = index.holders.get(wider) ?? {};
       links.forEach((link, at) => {
@@ -134,7 +135,8 @@ export function isPlainly(index: SearchIndex, slot: number, concept: Concept): b
     links.some((link) => link.concept === concept && link.role !== 'mentions') &&
     links.every(
       (link) =>
-        link.concept === concept || (link.role === 'is' && !link.concept.ancestors.has(concept)),
+        link.concept === concept ||
+        (link.role === 'is' && !link.concept.ancestors.includes(concept)),
     )
   );
 }

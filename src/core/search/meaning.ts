@@ -12,12 +12,12 @@ function conceptsOf(name: string, category?: Category): Concept[] {
   const best = Math.max(...links.map(({ weight }) => weight));
   return links
     .filter(({ weight }) => weight >= best * 0.88)
-    .sort((a, b) => b.concept.ancestors.size - a.concept.ancestors.size)
+    .sort((a, b) => b.concept.ancestors.length - a.concept.ancestors.length)
     .map(({ concept }) => concept);
 }
 
 function isKind(concept: Concept, key: string): boolean {
-  return [...concept.ancestors.keys()].some(({ label }) => label === key);
+  return concept.ancestors.some(({ label }) => label === key);
 }
 
 export function guessCategory(name: string): Category {
@@ -30,7 +30,7 @@ export function guessCategory(name: string): Category {
 export function otherNames(name: string): string[] {
   const concepts = conceptsOf(name);
   const [concept] = concepts;
-  if (!concept || concepts.some((other) => !concept.ancestors.has(other))) return [];
+  if (!concept || concepts.some((other) => !concept.ancestors.includes(other))) return [];
   const own = phraseKey(splitWords(name));
   return concept.names.slice(0, 3).filter((other) => !own.includes(phraseKey(splitWords(other))));
 }

@@ -11,8 +11,9 @@ export type Link = Sense & { role: 'is' | 'belongs' | 'mentions' };
 const partBreak = /[,;:+&()]|\s[-–—/]\s/;
 const joiners = wordSet('and or plus n');
 const tailStarters = wordSet('for with w from to');
+const smallWords = new Set([...joiners, ...tailStarters, ...placeWords, ...fillers]);
 const holders = wordSet(
-  'box bag tin jar folder file binder case tub bin basket bottle drawer roll',
+  'box bag tin jar folder file binder case tub bin basket bottle drawer roll blisterpack carton pouch sack crate tote caddy',
 );
 const utilities: readonly Category[] = ['water', 'gas', 'electric'];
 
@@ -21,7 +22,10 @@ export function tokensOf(text: string): Token[] {
 }
 
 function link(links: Link[], senses: readonly Sense[], role: Link['role'], share: number): void {
-  for (const { concept, weight } of senses) links.push({ concept, weight: weight * share, role });
+  for (let at = 0; at < senses.length; at++) {
+    const { concept, weight } = senses[at] as Sense;
+    links.push({ concept, weight: weight * share, role });
+  }
 }
 
 /** Keeps the senses of an unclear word that the rest of the item agrees with, if it does with any. */
@@ -34,15 +38,22 @@ function inContext(
   if (head.senses.length < 2) return head.senses;
   const agrees = (concept: Concept): boolean =>
     (category !== 'other' && concept.category === category) ||
-    compounds.some((compound) => compound.concept.ancestors.has(concept)) ||
+    compounds.some((compound) => compound.concept.ancestors.includes(concept)) ||
     others.some(
       (other) =>
         other.senses.some(
-          (sense) => sense.concept.ancestors.has(concept) || concept.ancestors.has(sense.concept),
-        ) || subjectOf(other).some((subject) => concept.ancestors.has(subject.concept)),
+          (sense) =>
+            sense.concept.ancestors.includes(concept) || concept.ancestors.includes(sense.concept),
+        ) || subjectOf(other).some((subject) => concept.ancestors.includes(subject.concept)),
     );
   const agreed = head.senses.filter(({ concept }) => agrees(concept));
   return agreed.length > 0 ? agreed.map(({ concept }) => ({ concept, weight: 1 })) : head.senses;
+}
+
+function isKindOfHead(other: Phrase, head: Phrase): boolean {
+  return other.senses.some(({ concept }) =>
+    head.senses.some((sense) => concept.ancestors.includes(sense.concept)),
+  );
 }
 
 function readThing(links: Link[], thing: Phrase[], tail: Phrase[], category: Category): void {
@@ -58,25 +69,39 @@ function readThing(links: Link[], thing: Phrase[], tail: Phrase[], category: Cat
   }
   const head = thing[headAt];
   if (!head) return;
-  const others = thing.filter((phrase) => phrase !== head).concat(tail);
+  if (thing.length === 1 && tail.length === 0) return readHead(links, head, category);
+  const others = thing.concat(tail);
+  others.splice(headAt, 1);
   const isOnlyAdjective = headAt < thing.length - 1 && describers.has(head.key);
-  const compounds = others.flatMap((other) => compoundOf(other, head));
-  link(links, compounds, 'is', 0.95);
+  let compounds: readonly Sense[] = [];
+  for (let at = 0; at < others.length; at++) {
+    const senses = compoundOf(others[at] as Phrase, head);
+    if (senses.length > 0) compounds = compounds.concat(senses);
+  }
+  if (compounds.length > 0) link(links, compounds, 'is', 0.95);
   if (!isOnlyAdjective) link(links, inContext(head, others, compounds, category), 'is', share);
   if (headAt < thing.length - 1) link(links, subjectOf(head), 'belongs', 0.9);
 
   const isHolder = holders.has(head.key) || head.senses[0]?.concept.fromWordNet;
-  for (const other of others) {
+  for (let at = 0; at < others.length; at++) {
+    const other = others[at] as Phrase;
     if (describers.has(other.key)) continue;
     link(links, subjectOf(other), 'belongs', 0.8);
     // A "Battery box" is where the batteries are, and "Nurofen tablets" are Nurofen.
-    const isKind = other.senses.some(({ concept }) =>
-      head.senses.some((sense) => concept.ancestors.has(sense.concept)),
-    );
-    if (isKind) link(links, other.senses, 'is', 0.95);
+    if (other.senses.length === 0) continue;
+    if (isKindOfHead(other, head)) link(links, other.senses, 'is', 0.95);
     else if (isHolder && other.end === head.start) link(links, other.senses, 'is', 0.78);
     else link(links, other.senses, 'mentions', 1);
   }
+  readUtility(links, head, category);
+}
+
+function readHead(links: Link[], head: Phrase, category: Category): void {
+  link(links, inContext(head, [], [], category), 'is', 1);
+  readUtility(links, head, category);
+}
+
+function readUtility(links: Link[], head: Phrase, category: Category): void {
   if (utilities.includes(category)) {
     // A "Main valve" filed under gas is the gas valve.
     const senses = sensesOf(category + (head.senses[0]?.concept.label ?? ''));
@@ -85,12 +110,14 @@ function readThing(links: Link[], thing: Phrase[], tail: Phrase[], category: Cat
 }
 
 function readPart(links: Link[], tokens: readonly Token[], category: Category): void {
+  const phrases = phrasesIn(tokens);
   let thing: Phrase[] = [];
   let tail: Phrase[] = [];
   let inTail = false;
-  for (const phrase of phrasesIn(tokens)) {
-    const word = phrase.end - phrase.start === 1 ? (tokens[phrase.start]?.text ?? '') : '';
-    if (tokens.length === 1) thing.push(phrase);
+  for (let at = 0; at < phrases.length; at++) {
+    const phrase = phrases[at] as Phrase;
+    const word = phrase.end - phrase.start === 1 ? (tokens[phrase.start] as Token).text : '';
+    if (tokens.length === 1 || !smallWords.has(word)) (inTail ? tail : thing).push(phrase);
     else if (joiners.has(word) && !inTail) {
       readThing(links, thing, tail, category);
       [thing, tail] = [[], []];
@@ -113,10 +140,18 @@ export function meaningOfName(
   tokens = tokenize(name),
 ): Link[] {
   const links: Link[] = [];
-  if (!partBreak.test(name)) {
-    readPart(links, tokens, category);
-    return links;
-  }
+  if (partBreak.test(name)) readParts(links, name, category, tokenize);
+  else readPart(links, tokens, category);
+  // A list that grew keeps spare room, which adds up over a home.
+  return links.slice();
+}
+
+function readParts(
+  links: Link[],
+  name: string,
+  category: Category,
+  tokenize: (text: string) => readonly Token[],
+): void {
   // "Shutoff (water)" and "Salt & pepper" may each be one name.
   const phrases = phrasesIn(tokenize(name.replace('&', ' and ')));
   for (const { start, end, senses } of phrases) if (end - start > 1) link(links, senses, 'is', 0.9);
@@ -132,5 +167,4 @@ export function meaningOfName(
       else later.weight *= 0.92;
     }
   });
-  return links;
 }

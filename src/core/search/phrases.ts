@@ -1,7 +1,7 @@
 // Finds the vocabulary's names in a run of words, for item names and questions alike.
 import { fillers } from './grammar';
 import { sensesOf, type Concept, type Sense } from './lexicon';
-import { phraseKey } from './words';
+import { phraseKey, singular } from './words';
 
 export type Token = { text: string; stem: string };
 
@@ -27,31 +27,37 @@ function joinsByChance(tokens: readonly Token[], { start, key, senses }: Phrase)
 export function phrasesIn(tokens: readonly Token[]): Phrase[] {
   const phrases: Phrase[] = [];
   for (let end = tokens.length; end > 0;) {
-    let start = Math.max(0, end - longestName);
-    let phrase = phraseAt(tokens, start, end);
-    while (start < end - 1 && (phrase.senses.length === 0 || joinsByChance(tokens, phrase))) {
-      phrase = phraseAt(tokens, ++start, end);
+    const last = tokens[end - 1] as Token;
+    const isPlural = last.text !== last.stem;
+    let key = last.stem;
+    let longest: Phrase | undefined;
+    for (let start = end - 2; start >= 0 && start >= end - longestName; start--) {
+      key = (tokens[start] as Token).stem + key;
+      const senses = sensesOf(key, isPlural);
+      if (senses.length === 0) continue;
+      const phrase = { start, end, key, senses };
+      if (!joinsByChance(tokens, phrase)) longest = phrase;
     }
-    phrases.unshift(phrase);
-    end = start;
+    longest ??= { start: end - 1, end, key: last.stem, senses: sensesOf(last.stem, isPlural) };
+    phrases.push(longest);
+    end = longest.start;
   }
-  return phrases;
+  return phrases.reverse();
 }
 
 const nameKeys = new Map<Concept, readonly string[]>();
+const betweenWords = /[ /-]/;
+const keyOfName = (name: string): string =>
+  betweenWords.test(name) ? phraseKey(name.split(betweenWords)) : singular(name);
 
 function keysOf(concept: Concept): readonly string[] {
   let keys = nameKeys.get(concept);
-  if (!keys) {
-    keys = concept.names.slice(0, 5).map((name) => phraseKey(name.split(/[ /-]/)));
-    nameKeys.set(concept, keys);
-  }
+  if (!keys) nameKeys.set(concept, (keys = concept.names.slice(0, 5).map(keyOfName)));
   return keys;
 }
 
 function sharesAncestor(a: Concept, b: Concept): boolean {
-  for (const ancestor of a.ancestors.keys()) if (b.ancestors.has(ancestor)) return true;
-  return false;
+  return a.ancestors.some((ancestor) => b.ancestors.includes(ancestor));
 }
 
 /** What two parts name together when one is put in other words: "dog meds" is "dog medicine". */
@@ -61,16 +67,21 @@ export function compoundOf(
 ): readonly Sense[] {
   const direct = sensesOf(modifier.key + head.key);
   if (direct.length > 0) return direct;
-  for (const { concept } of head.senses) {
-    for (const key of keysOf(concept)) {
-      const senses = sensesOf(modifier.key + key);
-      if (senses[0] && sharesAncestor(senses[0].concept, concept)) return senses;
+  for (let order = 0; order < head.senses.length; order++) {
+    const { concept } = head.senses[order] as Sense;
+    const keys = keysOf(concept);
+    for (let at = 0; at < keys.length; at++) {
+      if (keys[at] === head.key) continue;
+      const senses = sensesOf(modifier.key + keys[at]);
+      if (senses.length > 0 && sharesAncestor((senses[0] as Sense).concept, concept)) return senses;
     }
   }
-  const modifierConcept = modifier.senses[0]?.concept;
-  for (const key of modifierConcept ? keysOf(modifierConcept) : []) {
-    const senses = sensesOf(key + head.key);
-    if (senses[0] && !senses[0].concept.fromWordNet) return senses;
+  if (modifier.senses.length === 0) return direct;
+  const keys = keysOf((modifier.senses[0] as Sense).concept);
+  for (let at = 0; at < keys.length; at++) {
+    if (keys[at] === modifier.key) continue;
+    const senses = sensesOf(keys[at] + head.key);
+    if (senses.length > 0 && !(senses[0] as Sense).concept.fromWordNet) return senses;
   }
   return direct;
 }

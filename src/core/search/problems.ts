@@ -48,8 +48,8 @@ const otherCues = new Map<Concept, readonly string[]>();
 function otherCuesOf(concept: Concept): readonly string[] {
   let cues = otherCues.get(concept);
   if (!cues) {
-    const parents = [...concept.ancestors].filter(([, steps]) => steps === 1);
-    const names = [...concept.names.slice(0, 4), ...parents.map(([{ label }]) => label)];
+    const parents = concept.ancestors.filter((_, at) => concept.steps[at] === 1);
+    const names = [...concept.names.slice(0, 4), ...parents.map(({ label }) => label)];
     cues = names.filter((name) => !name.includes(' ')).map(cueOf);
     otherCues.set(concept, cues);
   }

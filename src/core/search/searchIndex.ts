@@ -3,15 +3,7 @@ import { groupBy } from '../groupBy';
 import type { Change } from '../home/edit';
 import { containersOf } from '../home/places';
 import type { Category, Home, Item, Pin } from '../home/types';
-import {
-  earlierField,
-  fieldCount,
-  HomeWords,
-  noteField,
-  placeField,
-  slotOf,
-  type Word,
-} from './homeWords';
+import { earlierField, fieldCount, HomeWords, slotOf, type Word } from './homeWords';
 import type { Concept } from './lexicon';
 import { meaningOfName, type Link } from './nameMeaning';
 
@@ -20,7 +12,7 @@ export type Entry = {
   /** The words of the name, then those of "Also called". */
   names: readonly Word[];
   nameLength: number;
-  /** The words of the other fields, by field. */
+  /** The words of the other fields, by field: place, note, then earlier places. */
   fields: readonly (readonly Word[])[];
   links: readonly Link[];
 };
@@ -40,7 +32,7 @@ export class SearchIndex {
   private readonly freeSlots: number[] = [];
 
   constructor(private home: Home) {
-    this.add(home.items.values());
+    this.add([...home.items.values()]);
   }
 
   /** Indexes again only the items whose words the change could have altered. */
@@ -72,9 +64,10 @@ export class SearchIndex {
     this.add([...ids].flatMap((id) => after.items.get(id) ?? []));
   }
 
-  private add(items: Iterable<Item>): void {
+  private add(items: readonly Item[]): void {
     const pins = groupBy(this.home.pins.values(), (pin) => pin.itemId);
-    for (const item of items) {
+    for (let index = 0; index < items.length; index++) {
+      const item = items[index] as Item;
       const slot = this.freeSlots.pop() ?? this.entries.length;
       const entry = this.entryOf(item, pins.get(item.id));
       this.entries[slot] = entry;
@@ -85,56 +78,64 @@ export class SearchIndex {
 
   private entryOf(item: Item, pins: readonly Pin[] | undefined): Entry {
     const { wordsIn } = this.words;
-    let names = wordsIn(item.name);
+    const { name, category, alsoCalled, note, reminder, earlierPlaces } = item;
+    let names = wordsIn(name);
     const nameLength = names.length;
-    let links = meaningOfName(item.name, item.category, wordsIn, names);
-    if (item.alsoCalled) {
-      names = names.concat(wordsIn(item.alsoCalled));
-      links = links.concat(meaningOfName(item.alsoCalled, item.category, wordsIn));
+    let links = meaningOfName(name, category, wordsIn, names);
+    if (alsoCalled) {
+      names = names.concat(wordsIn(alsoCalled));
+      links = links.concat(meaningOfName(alsoCalled, category, wordsIn));
     }
-    let place = `${this.home.rooms.get(item.roomId ?? '')?.name ?? ''} ${item.whereText}`;
-    if (item.containerId) for (const { name } of containersOf(this.home, item)) place += ` ${name}`;
-    if (pins) for (const { label } of pins) place += ` ${label}`;
-    if (item.lentTo) place += ` lent loaned borrowed ${item.lentTo}`;
-    const fields: Word[][] = [];
-    fields[placeField] = wordsIn(place);
-    fields[noteField] = wordsIn(item.reminder ? `${item.note} ${item.reminder.task}` : item.note);
-    if (item.earlierPlaces.length > 0) {
-      fields[earlierField] = item.earlierPlaces.flatMap((was) =>
+    const fields = [
+      this.placeOf(item, pins),
+      wordsIn(reminder ? `${note} ${reminder.task}` : note),
+    ];
+    if (earlierPlaces.length > 0) {
+      fields[earlierField] = earlierPlaces.flatMap((was) =>
         wordsIn(`${was.roomName} ${was.whereText} ${was.containerName} ${was.lentTo}`),
       );
     }
     return { item, names, nameLength, fields, links };
   }
 
+  private placeOf(item: Item, pins: readonly Pin[] | undefined): Word[] {
+    const { words, home } = this;
+    const room = words.wordsInPlace(home.rooms.get(item.roomId ?? '')?.name ?? '');
+    let place = item.whereText;
+    if (item.containerId) for (const { name } of containersOf(home, item)) place += ` ${name}`;
+    if (pins) for (const { label } of pins) place += ` ${label}`;
+    if (item.lentTo) place += ` lent loaned borrowed ${item.lentTo}`;
+    return room.concat(words.wordsInPlace(place));
+  }
+
   private post({ item, names, fields, links }: Entry, slot: number): void {
-    for (let index = 0; index < names.length; index++) (names[index] as Word).inNames.push(slot);
+    for (let at = names.length - 1; at >= 0; at--) (names[at] as Word).inNames.push(slot);
     for (let field = 0; field < fields.length; field++) {
       const words = fields[field] as Word[];
       const posting = slot * fieldCount + field;
-      for (let index = 0; index < words.length; index++)
-        (words[index] as Word).elsewhere.push(posting);
+      for (let at = words.length - 1; at >= 0; at--) (words[at] as Word).elsewhere.push(posting);
     }
     for (let index = 0; index < links.length; index++) {
       const link = links[index] as Link;
-      const holders = this.holders.get(link.concept) ?? this.addConcept(link.concept);
-      holders.slots.push(slot);
-      holders.links.push(link);
+      const holders = this.holders.get(link.concept);
+      if (holders) {
+        holders.slots.push(slot);
+        holders.links.push(link);
+      } else this.addConcept(link.concept, { slots: [slot], links: [link] });
     }
     const sameCategory = this.byCategory.get(item.category);
     if (sameCategory) sameCategory.add(slot);
     else this.byCategory.set(item.category, new Set([slot]));
   }
 
-  private addConcept(concept: Concept): Holders {
-    const holders = { slots: [], links: [] };
+  private addConcept(concept: Concept, holders: Holders): void {
     this.holders.set(concept, holders);
-    concept.ancestors.forEach((_, ancestor) => {
-      const kinds = this.kinds.get(ancestor);
+    const { ancestors } = concept;
+    for (let index = 0; index < ancestors.length; index++) {
+      const kinds = this.kinds.get(ancestors[index] as Concept);
       if (kinds) kinds.push(concept);
-      else this.kinds.set(ancestor, [concept]);
-    });
-    return holders;
+      else this.kinds.set(ancestors[index] as Concept, [concept]);
+    }
   }
 
   /** Each list is filtered once, however many items leave it. */

@@ -117,17 +117,21 @@ function distance(typed: Letters, word: Letters, limit: number, isUnfinished = f
 /** A word with what is needed to compare it. The slow parts wait until it is a likely match. */
 export class Spelling {
   /** One bit for each different letter. */
-  readonly letterSet: number = 0;
-  readonly firstSound: number;
+  readonly letterSet: number;
+  private cachedFirstSound: number | undefined;
   private cachedLetters: Letters | undefined;
   private cachedSound: Letters | undefined;
 
   constructor(readonly text: string) {
-    for (let index = 0; index < text.length; index++) {
-      this.letterSet |= 1 << (text.charCodeAt(index) % 30);
-    }
-    this.firstSound =
-      firstSounds.get(text.slice(0, 2)) ?? firstSounds.get(text.charAt(0)) ?? text.charCodeAt(0);
+    let letterSet = 0;
+    for (let at = text.length - 1; at >= 0; at--) letterSet |= 1 << (text.charCodeAt(at) % 30);
+    this.letterSet = letterSet;
+  }
+
+  get firstSound(): number {
+    const { text } = this;
+    return (this.cachedFirstSound ??=
+      firstSounds.get(text.slice(0, 2)) ?? firstSounds.get(text.charAt(0)) ?? text.charCodeAt(0));
   }
 
   get letters(): Letters {

@@ -56,8 +56,10 @@ export function splitAroundWords(text: string): string[] {
   return text.split(aroundWords).filter(Boolean);
 }
 
+const digit = /\d/;
+
 export function hasDigit(word: string): boolean {
-  return /\d/.test(word);
+  return digit.test(word);
 }
 
 export function wordSet(words: string): ReadonlySet<string> {
@@ -82,8 +84,9 @@ const oddPlurals = wordMap(`
 export function singular(word: string): string {
   const odd = oddPlurals.get(word);
   if (odd) return odd;
-  if (word.length > 4 && word.endsWith('ie')) return `${word.slice(0, -2)}y`;
-  if (!word.endsWith('s') || (word.length < 3 && !hasDigit(word))) return word;
+  const last = word[word.length - 1];
+  if (last === 'e' && word.length > 4 && word.endsWith('ie')) return `${word.slice(0, -2)}y`;
+  if (last !== 's' || (word.length < 3 && !hasDigit(word))) return word;
   if (word.endsWith('ss') || onlyLookPlural.has(word)) return word;
   if (!word.endsWith('es')) return word.slice(0, -1);
   if (word.length > 4 && word.endsWith('ies')) return `${word.slice(0, -3)}y`;
