@@ -8,6 +8,7 @@ import { saveItems } from '../src/core/home/items';
 import { findRoomByName, saveRoom } from '../src/core/home/rooms';
 import { HomeStore } from '../src/core/home/store';
 import { categories } from '../src/core/home/types';
+import { valueOf } from '../src/core/outcome';
 import { nodeDevice } from '../src/platform/node/device';
 
 const text = v.nullish(v.string(), '');
@@ -35,14 +36,6 @@ export async function readHomeSet(path: string | undefined): Promise<HomeSet> {
   const parsed = v.safeParse(setSchema, JSON.parse(await readFile(path, 'utf8')));
   if (!parsed.success) throw new Error(`${path} is not a home set.\n${v.summarize(parsed.issues)}`);
   return parsed.output;
-}
-
-/** The value of an outcome; a refusal ends the command. */
-export function valueOf<Value>(
-  outcome: { ok: true; value: Value } | { ok: false; reason: string },
-): Value {
-  if (!outcome.ok) throw new Error(`Refused: ${outcome.reason}`);
-  return outcome.value;
 }
 
 /** Saves a set's items under their own ids, each code marked for the guide. */

@@ -7,7 +7,8 @@ import { passScreenLock } from '../../src/core/codes/gate';
 import { homeSecret } from '../../src/core/codes/keyring';
 import { confirmedSecretSetting } from '../../src/core/codes/recovery';
 import { wordsOf } from '../../src/core/codes/words';
-import { readHomeSet, saveHomeSet, valueOf, withTemporaryHome } from '../homeSet';
+import { readHomeSet, saveHomeSet, withTemporaryHome } from '../homeSet';
+import { valueOf } from '../../src/core/outcome';
 
 export async function run([setPath, outPath]: string[]): Promise<void> {
   if (!outPath) throw new Error('Usage: try backup SET.json OUT.zip');

@@ -5,7 +5,8 @@ import { passScreenLock } from '../../src/core/codes/gate';
 import { writeGuide } from '../../src/core/guide/writeGuide';
 import { guideWording } from '../../src/strings/guidePaper';
 import { createStrings } from '../../src/strings/i18n';
-import { readHomeSet, saveHomeSet, valueOf, withTemporaryHome } from '../homeSet';
+import { readHomeSet, saveHomeSet, withTemporaryHome } from '../homeSet';
+import { valueOf } from '../../src/core/outcome';
 
 export async function run(args: string[]): Promise<void> {
   const { values, positionals } = parseArgs({

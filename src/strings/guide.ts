@@ -3,8 +3,6 @@ import { passwordLength } from '../core/guide/password';
 import { paper } from './guidePaper';
 
 export const guide = {
-  /** The language of these words, which the PDF declares to screen readers. */
-  language: 'en',
   paper,
   introduction: 'A guide to print or send, for family, a sitter or a caregiver. They need no app.',
   make: 'Make the guide',

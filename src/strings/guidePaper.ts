@@ -46,7 +46,7 @@ export const paper = {
 
 export function guideWording(t: TFunction): GuideWording {
   return {
-    language: t('guide.language'),
+    language: t('common.language'),
     say: (phrase, values) => t(`guide.paper.${phrase}`, { ...values, defaultValue: paper[phrase] }),
     furniture: (kind) => scanThings[kind],
   };

@@ -13,6 +13,6 @@ export const tips = {
   unfinished:
     'A tip that you started is not finished. If the store approves it, it will finish by itself.',
   failed: 'The tip did not go through. You can try again later.',
-  last: 'Your last tip was on {{when, datetime(dateStyle: long)}}.',
+  last: 'Your last tip was on {{when, day}}.',
   noStore: 'Tips are only in the phone app. Everything here is free.',
 } as const;

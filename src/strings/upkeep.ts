@@ -145,7 +145,6 @@ export const upkeep = {
     addItem: 'Choose item',
     addRoom: 'Add a whole room',
     chooseItem: 'Which item needs a label?',
-    language: 'en',
     withPhotos: 'Put photos on the labels',
     make_zero: 'Make labels',
     make_one: 'Make {{count}} label',

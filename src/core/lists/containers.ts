@@ -5,7 +5,7 @@ import { limits } from '../limits';
 import { isLongerThan, nameKey } from '../text';
 import { ownHeadings } from './headings';
 import { idOf, readImportRef } from './matching';
-import { pacedForEach } from './pace';
+import { pacedForEach } from '../pace';
 import type { PlannedRow } from './plan';
 import type { Problem } from './problems';
 

@@ -14,7 +14,7 @@ import { ok, writeProblem, type Outcome } from '../outcome';
 import { byName, nameKey } from '../text';
 import { repeatText } from './cellValues';
 import { ownHeadings, type OwnField } from './headings';
-import { letScreenDraw, pacedForEach, stretch, type OnProgress } from './pace';
+import { letScreenDraw, pacedForEach, stretch, type OnProgress } from '../pace';
 
 export type ExportOptions = {
   /** The file's name, without its ending. */

@@ -9,7 +9,7 @@ import { saveRoom, type RoomProblem } from '../home/rooms';
 import type { HomeStore } from '../home/store';
 import type { Photo, SealedCode } from '../home/types';
 import { ok, refuse, writeProblem, type Outcome } from '../outcome';
-import { inBatches, letScreenDraw, pacedForEach, stretch, type OnProgress } from './pace';
+import { inBatches, letScreenDraw, pacedForEach, stretch, type OnProgress } from '../pace';
 import { mayReplaceCode, rowEffect, type Plan } from './plan';
 import { recordImport } from './undoImport';
 

@@ -2,7 +2,7 @@
 import type { Home, Item } from '../home/types';
 import { nameKey } from '../text';
 import type { Entry } from './entry';
-import { pacedForEach, stretch, type OnProgress } from './pace';
+import { pacedForEach, stretch, type OnProgress } from '../pace';
 
 /** An entry with the fingerprint of what its row says, codes apart. */
 export type Candidate = { entry: Entry; fingerprint: string };

@@ -10,7 +10,7 @@ import type { Column } from './columns';
 import { linkContainers } from './containers';
 import type { Entry } from './entry';
 import { fingerprintOf, importRefOf, matchEntries, type Candidate } from './matching';
-import { pacedForEach, stretch, type OnProgress } from './pace';
+import { pacedForEach, stretch, type OnProgress } from '../pace';
 import { PlannedRooms, type NewRoom } from './plannedRooms';
 import type { Problem } from './problems';
 import type { List } from './read/openList';

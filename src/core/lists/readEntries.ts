@@ -1,7 +1,7 @@
 // Reads a list's tables row by row.
 import { layOut, sheetHeading, type Column, type ColumnChoices, type Layout } from './columns';
 import { readEntry, type Entry } from './entry';
-import { pacedForEach, type OnProgress } from './pace';
+import { pacedForEach, type OnProgress } from '../pace';
 import type { Problem, RowPlace } from './problems';
 import type { List } from './read/openList';
 import { filledCells } from './read/sheet';

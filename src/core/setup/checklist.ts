@@ -1,7 +1,7 @@
 // What safety bodies and sitters want a home to have written down.
 import { groupBy } from '../groupBy';
 import type { Category, Item } from '../home/types';
-import { pacedForEach } from '../lists/pace';
+import { pacedForEach } from '../pace';
 import { guessCategory, isKindOf, shutoffOf } from '../search/meaning';
 
 /** `kinds` are keys of the search vocabulary. The shutoffs are known by `shutoffOf` instead. */

@@ -6,7 +6,7 @@ import type { Bytes, ExportedFile, PickedFile } from '../../core/capabilities/fi
 import type { PickedPhoto, PickProblem } from '../../core/capabilities/photos';
 import type { Device } from '../../core/device';
 import { HomeStore } from '../../core/home/store';
-import { ok, refuse, type Outcome } from '../../core/outcome';
+import { ok, refuse, valueOf, type Outcome } from '../../core/outcome';
 import { openMemoryDatabase } from '../node/database';
 import { nodeDevice } from '../node/device';
 import { photoFromBytes } from '../node/photos';
@@ -121,10 +121,7 @@ export function testDevice(overrides: Partial<Device> = {}, databaseFile?: Uint8
 }
 
 /** The value of an outcome that the test expects to succeed. */
-export function must<Value>(outcome: { ok: true; value: Value } | { ok: false; reason: string }) {
-  if (!outcome.ok) throw new Error(`Refused: ${outcome.reason}`);
-  return outcome.value;
-}
+export const must = valueOf;
 
 export async function openStore(device: Device = testDevice()): Promise<HomeStore> {
   return must(await HomeStore.open(device));

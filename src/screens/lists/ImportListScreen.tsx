@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '../../core/capabilities/files';
 import type { Imported } from '../../core/lists/importList';
-import { letScreenDraw } from '../../core/lists/pace';
+import { letScreenDraw } from '../../core/pace';
 import type { Encoding } from '../../core/lists/read/encodings';
 import { openList, openTypedList, type List } from '../../core/lists/read/openList';
 import { useStore } from '../../state/home';

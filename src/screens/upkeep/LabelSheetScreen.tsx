@@ -31,7 +31,7 @@ function LabelSheet({ itemIds, paper, withPhotos }: LabelOrder): ReactNode {
     const items = itemIds.flatMap((id) => store.home.items.get(id) ?? []);
     return writeLabelSheet(store.device, file, items, {
       title,
-      language: t('upkeep.labels.language'),
+      language: t('common.language'),
       paper,
       withPhotos,
       signal,

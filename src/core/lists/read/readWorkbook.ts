@@ -1,7 +1,7 @@
 import { readXlsx, type CellValue, type Sheet as Worksheet } from 'hucre/xlsx';
 import { format } from 'numfmt';
 import { ok, refuse } from '../../outcome';
-import { pacedForEach } from '../pace';
+import { pacedForEach } from '../../pace';
 import type { Reading } from '../problems';
 import type { Sheet } from './sheet';
 

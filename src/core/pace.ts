@@ -1,4 +1,4 @@
-import { takeTurns } from '../takeTurns';
+import { takeTurns } from './takeTurns';
 
 /** Hears how much of the work is done, from 0 to 1. */
 export type OnProgress = (share: number) => void;
