@@ -64,7 +64,7 @@ async function tryLimits(scratch: string): Promise<Record<string, string[]>> {
   );
 
   const secret = await secretFrom(new Uint8Array(16).fill(7));
-  valueOf(await recoverSecret(store, secret, { resetPin: false }));
+  valueOf(await recoverSecret(store, secret));
   const pass = valueOf(await passScreenLock(store, ''));
   const { file } = valueOf(await writeBackupFile(store, pass, 'backup', unwatchedJob));
   const [backup] = valueOf(await openBackupFile(await fileFromDisk(join(folder, file.path))));
