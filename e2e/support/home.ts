@@ -74,7 +74,12 @@ type NewItem = {
 export async function addItem(page: Page, item: NewItem) {
   await open(page, 'add');
   await expect(heading(page, 'Add item')).toBeVisible();
-  if (item.photo) await pickFiles(button(page, 'Choose photo'), photoFile(item.photo));
+  if (item.photo) {
+    await pickFiles(button(page, 'Choose photo'), photoFile(item.photo));
+    // The form moves when the photo arrives, and again when its progress bar goes.
+    await expect(button(page, 'Remove photo 1')).toBeVisible();
+    await expect(page.getByRole('progressbar')).toBeHidden();
+  }
   await field(page, 'Name').fill(item.name);
   if (item.where) await field(page, 'Where is it').fill(item.where);
   if (item.note) await field(page, 'Note').fill(item.note);

@@ -66,7 +66,13 @@ export function ItemEditor(props: Props): ReactNode {
   const hasCode = Boolean(typedCode ?? (code === undefined ? item?.hasCode : code));
   const chosenCategory = draft.changes.fields.category ?? start.category ?? item?.category;
   const latestPhotos = (): readonly Photo[] => draft.latest().fields.photos ?? base.photos;
-  const nameIsTyped = (): boolean => Boolean(draft.latest().fields.name ?? base.name);
+  const isOnlyPhotos = (): boolean => {
+    const {
+      fields: { photos, ...typed },
+      typedCode,
+    } = draft.latest();
+    return !base.name && typedCode === undefined && Object.keys(typed).length === 0;
+  };
 
   const textField = (name: ItemTextField): TextBinding => ({
     value: fields[name],
@@ -149,7 +155,7 @@ export function ItemEditor(props: Props): ReactNode {
         onAdding={(work) => (addingPhotos.current = work)}
         onPhoto={(photo) => {
           draft.change({ photos: [...latestPhotos(), photo] });
-          if (!nameIsTyped()) nameField.current?.focus();
+          if (isOnlyPhotos()) nameField.current?.focus();
           return draft.keep();
         }}
       />
