@@ -62,12 +62,23 @@ type ListScreenProps<Entry> = FrameProps & {
   renderEntry(entry: Entry, index: number): ReactNode;
   /** Drawn after the last entry. The children come before the first. */
   after?: ReactNode;
+  /** How many entries the first screenful can show. */
+  firstEntries?: number;
   scrollEnabled?: boolean;
 };
 
 /** A screen whose list may be long, so only the entries near the eye are drawn. */
 export function ListScreen<Entry>(props: ListScreenProps<Entry>): ReactNode {
-  const { entries, keyOf, renderEntry, after, scrollEnabled, children, ...frame } = props;
+  const {
+    entries,
+    keyOf,
+    renderEntry,
+    after,
+    firstEntries = 8,
+    scrollEnabled,
+    children,
+    ...frame
+  } = props;
   const heading = useRef<HostInstance>(null);
   return (
     <Frame {...frame} heading={heading}>
@@ -77,7 +88,7 @@ export function ListScreen<Entry>(props: ListScreenProps<Entry>): ReactNode {
         renderItem={({ item, index }) => (
           <View style={styles.entry}>{renderEntry(item, index)}</View>
         )}
-        initialNumToRender={8}
+        initialNumToRender={firstEntries}
         windowSize={5}
         removeClippedSubviews={false}
         scrollEnabled={scrollEnabled}

@@ -34,6 +34,7 @@ export function HomeScreen(): ReactNode {
     <ListScreen
       title={title}
       entries={rows}
+      firstEntries={3}
       keyOf={({ id }) => id}
       renderEntry={({ id, name, count }) => (
         <Row

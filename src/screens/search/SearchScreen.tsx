@@ -13,12 +13,16 @@ import { ListScreen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useNavigator } from '../routes';
 import { ResultRow } from './ResultRow';
-import { useAnnouncementOnPause, useQuestion } from './useQuestion';
+import { useAnnouncementOnPause, useIsTyping, useQuestion } from './useQuestion';
+
+/** A key press draws only the rows that fit above a keyboard. The rest follow when typing stops. */
+const screenful = 4;
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const { text, limit, setText, showMore } = useQuestion(20);
   const results = useSearch(text, { limit });
+  const isTyping = useIsTyping(text);
   const summary =
     results &&
     (results.total > 0 ? t('search.found', { count: results.total }) : t('search.noMatch'));
@@ -28,13 +32,13 @@ export function SearchScreen(): ReactNode {
     <ListScreen
       title={t('search.title')}
       keepsFocus
-      entries={results?.hits ?? []}
+      entries={results?.hits.slice(0, isTyping ? screenful : limit) ?? []}
       keyOf={({ item }) => item.id}
       renderEntry={(hit) =>
         results && <ResultRow hit={hit} home={results.home} matchedWords={results.matchedWords} />
       }
       after={
-        results && results.total > limit ? (
+        results && !isTyping && results.total > limit ? (
           <Button label={t('search.showMore')} onPress={showMore} />
         ) : null
       }

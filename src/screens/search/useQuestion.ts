@@ -14,6 +14,17 @@ export function useQuestion(pageSize: number): Question {
   };
 }
 
+const betweenKeysMilliseconds = 200;
+
+export function useIsTyping(text: string): boolean {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), betweenKeysMilliseconds);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return text !== settled;
+}
+
 const pauseMilliseconds = 900;
 
 /** Tells the screen reader what was found once typing pauses, so as not to talk over the keys. */
